@@ -1,0 +1,100 @@
+/**
+ * Everything the app needs from outside itself. The phone entry hands in the real services and the
+ * preview hands in stand-ins; no other code knows which it has.
+ */
+import type { LatLon } from './geo';
+import type { Units } from './quantities';
+
+export interface HttpOptions {
+  method: 'GET' | 'POST';
+  headers: Record<string, string>;
+  body?: string;
+  signal: AbortSignal;
+}
+
+export interface HttpReply {
+  status: number;
+  headers: { get(name: string): string | null };
+  text(): Promise<string>;
+  arrayBuffer(): Promise<ArrayBuffer>;
+}
+
+export type Fetch = (url: string, options: HttpOptions) => Promise<HttpReply>;
+
+export interface Connectivity {
+  /** True until the phone is known to be offline. */
+  isOnline(): boolean;
+  /** Returns the function that ends the subscription. */
+  subscribe(onChange: () => void): () => void;
+}
+
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+}
+
+export interface StoredFile {
+  name: string;
+  bytes: number;
+  modifiedAt: number;
+}
+
+/** A flat folder of files that the system may clear. */
+export interface FileStore {
+  read(name: string): Promise<Uint8Array | null>;
+  /** Replaces the file whole, or not at all. */
+  write(name: string, content: Uint8Array): Promise<void>;
+  remove(name: string): Promise<void>;
+  list(): Promise<StoredFile[]>;
+}
+
+/** "askable" covers never asked and an expired "only this time"; "blocked" needs phone settings. */
+export type LocationPermission = 'granted' | 'askable' | 'blocked';
+
+export interface DeviceLocator {
+  /** Reads the permission without prompting. */
+  permission(): Promise<LocationPermission>;
+  askPermission(): Promise<LocationPermission>;
+  position(): Promise<LatLon>;
+}
+
+export interface GeocoderMatch extends LatLon {
+  name: string;
+  /** ISO 3166 code. The territories have their own. */
+  countryCode: string | null;
+  country: string | null;
+}
+
+export interface Geocoder {
+  search(text: string): Promise<GeocoderMatch[]>;
+}
+
+export interface Device {
+  appVersion: string;
+  /** The units that the phone's locale prefers. */
+  localeUnits: Units;
+  isLowMemory: boolean;
+  openLink(url: string): void;
+  openSystemSettings(): void;
+  haptic(kind: 'selection' | 'impact'): void;
+}
+
+/** What works with no screen mounted. */
+export interface DataServices {
+  fetch: Fetch;
+  /** Epoch milliseconds, as is every instant in the app. */
+  now(): number;
+  connectivity: Connectivity;
+  store: KeyValueStore;
+  files: FileStore;
+  device: Device;
+  /** Null when the build has none, and the public Terrain Tiles are used. */
+  mapboxToken: string | null;
+}
+
+export interface Services extends DataServices {
+  locator: DeviceLocator;
+  geocoder: Geocoder;
+}

@@ -1,0 +1,34 @@
+/**
+ * Long work that does not block a touch. The work is a generator that yields wherever it can pause,
+ * and the runner hands the thread back once a slice is spent.
+ */
+
+export type SlicedWork<T> = Generator<void, T, void>;
+
+/** With steps under 30 ms, a slice stays under 50 ms. */
+const SLICE_MS = 16;
+
+/** Resolves after the wait, or rejects as soon as the signal aborts. */
+export function pause(ms: number, signal?: AbortSignal): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const settle = () => {
+      clearTimeout(timer);
+      signal?.removeEventListener('abort', settle);
+      if (signal?.aborted) reject(new Error('Canceled'));
+      else resolve();
+    };
+    const timer = setTimeout(settle, signal?.aborted ? 0 : ms);
+    signal?.addEventListener('abort', settle);
+  });
+}
+
+export async function runSliced<T>(work: SlicedWork<T>, signal?: AbortSignal): Promise<T> {
+  for (;;) {
+    await pause(0, signal);
+    const sliceEnd = performance.now() + SLICE_MS;
+    do {
+      const step = work.next();
+      if (step.done) return step.value;
+    } while (performance.now() < sliceEnd);
+  }
+}
