@@ -4,6 +4,7 @@
  */
 import { QueryClient, queryOptions } from '@tanstack/react-query';
 import { experimental_createQueryPersister as createQueryPersister } from '@tanstack/react-query-persist-client';
+import { oncePer } from '../oncePer';
 import type { DataServices } from '../services';
 import { MINUTE_MS } from '../time';
 import { CACHE_PREFIX, cappedStore } from './cappedStore';
@@ -103,3 +104,5 @@ export class Cache {
     return this.client.query({ ...this.queryOptions(resource), staleTime: 0 });
   }
 }
+
+export const cacheOf = oncePer((services: DataServices) => new Cache(services));

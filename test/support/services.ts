@@ -1,17 +1,9 @@
 /** In-memory services, for logic tests, screen tests and benchmarks. */
-import type { Fetch, FileStore, HttpReply, KeyValueStore, Services } from '../../core/services';
+import { Observable } from '../../core/observable';
+import type { Fetch, FileStore, KeyValueStore, Services } from '../../core/services';
+import { reply } from '../../dev/sources/reply';
 
-/** A reply without `Response`, which `node --jitless` lacks. */
-export function reply(body: string | Uint8Array | object, status = 200): HttpReply {
-  const isRaw = typeof body === 'string' || body instanceof Uint8Array;
-  const content = Buffer.from(isRaw ? body : JSON.stringify(body));
-  return {
-    status,
-    headers: { get: () => null },
-    text: async () => content.toString(),
-    arrayBuffer: async () => new Uint8Array(content).buffer,
-  };
-}
+export { reply };
 
 export function memoryStore(items = new Map<string, string>()): KeyValueStore {
   return {
@@ -38,19 +30,9 @@ export function memoryFiles(): FileStore {
   };
 }
 
-export function switchableConnectivity(online = true) {
-  const listeners = new Set<() => void>();
-  return {
-    isOnline: () => online,
-    subscribe(listener: () => void) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
-    setOnline(next: boolean) {
-      online = next;
-      listeners.forEach((listener) => listener());
-    },
-  };
+export function switchableConnectivity(startsOnline = true) {
+  const online = new Observable(startsOnline);
+  return { isOnline: online.get, subscribe: online.subscribe, setOnline: online.set.bind(online) };
 }
 
 /** Wraps a fetch and lists the URLs that it is asked for. */

@@ -1,0 +1,30 @@
+/** The user's settings. Each field is checked alone, so one bad value resets only itself. */
+import * as z from 'zod/mini';
+import { oncePer } from './oncePer';
+import type { Units } from './quantities';
+import type { DataServices } from './services';
+import { UserData } from './storage/userData';
+
+const settingsSchema = (localeUnits: Units) =>
+  z.object({
+    detailLevel: z.catch(z.enum(['superBasic', 'basic', 'nerd']), 'basic'),
+    units: z.catch(z.enum(['us', 'metric']), localeUnits),
+    appearance: z.catch(z.enum(['light', 'dark', 'system']), 'system'),
+    activePlaceId: z.catch(z.nullable(z.string()), null),
+    locationMode: z.catch(z.enum(['device', 'manual']), 'manual'),
+    disclaimerAccepted: z.catch(z.boolean(), false),
+  });
+
+export type Settings = z.infer<ReturnType<typeof settingsSchema>>;
+
+export const settingsOf = oncePer(({ store, device }: DataServices) => {
+  const schema = settingsSchema(device.localeUnits);
+  return new UserData<Settings>(store, {
+    name: 'settings',
+    version: 1,
+    read: (stored) => schema.safeParse(stored).data ?? schema.parse({}),
+  });
+});
+
+export const changeSettings = (services: DataServices, changes: Partial<Settings>) =>
+  settingsOf(services).update((settings) => ({ ...settings, ...changes }));

@@ -1,0 +1,31 @@
+/** A `fetch` that answers from the sample world, so that the real clients and parsers run on it. */
+import type { Fetch } from '../../core/services';
+import { pause } from '../../core/slices';
+import type { ScenarioId } from '../world/scenarios';
+import { SAMPLE_SOURCES, sourceOf, type SourceId } from './catalog';
+import { reply } from './reply';
+
+export type Fault = '500' | '404' | 'slow';
+
+export interface SampleOptions {
+  now(): number;
+  scenario: ScenarioId;
+  faultOf?(source: SourceId): Fault | undefined;
+}
+
+const SLOW_REPLY_MS = 6000;
+
+export function sampleFetch({ now, scenario, faultOf }: SampleOptions): Fetch {
+  return async (url, { body, signal }) => {
+    const source = sourceOf(url);
+    if (!source) throw new Error(`No stand-in answers ${url}`);
+    const fault = faultOf?.(source);
+    if (fault === 'slow') await pause(SLOW_REPLY_MS, signal);
+    else if (fault) return reply({ title: 'Simulated failure' }, Number(fault));
+    const [answer, { createWorld }] = await Promise.all([
+      SAMPLE_SOURCES[source].load(),
+      import('../world/weather'),
+    ]);
+    return answer({ url: new URL(url), body }, createWorld(scenario, now()));
+  };
+}

@@ -1,0 +1,55 @@
+/** The sample world's invented airports: one at the largest town of every half degree. */
+import { sort } from 'd3-array';
+import { milesBetween, type LatLon } from '../../core/geo';
+import { plainWords } from '../../core/places/spelling';
+import { STATE_CODES, type StateCode } from '../../core/places/states';
+import { loadTowns, type Town } from '../../core/places/towns';
+
+export interface Airport extends LatLon {
+  /** Four letters, such as "KSPR". */
+  id: string;
+  name: string;
+  town: Town;
+}
+
+// prettier-ignore
+const FIRST_LETTERS: Partial<Record<StateCode, string>> = {
+  AK: 'P', HI: 'P', GU: 'P', MP: 'P', PR: 'T', VI: 'T', AS: 'N',
+};
+const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
+
+export const allTowns = async () => (await Promise.all(STATE_CODES.map(loadTowns))).flat();
+
+function freeId(town: Town, taken: Map<string, Airport>): string {
+  const [initial, ...letters] = plainWords(town.name).join('').toUpperCase() + ALPHABET;
+  for (const [index, second] of letters.entries()) {
+    for (const third of letters.slice(index + 1).join('') + ALPHABET) {
+      const id = `${FIRST_LETTERS[town.stateCode] ?? 'K'}${initial}${second}${third}`;
+      if (!taken.has(id)) return id;
+    }
+  }
+  throw new Error(`No airport id is left for ${town.name}`);
+}
+
+async function placeAirports() {
+  const byId = new Map<string, Airport>();
+  const cells = new Set<string>();
+  for (const town of sort(await allTowns(), (town) => -town.population)) {
+    const cell = `${Math.floor(town.lat * 2)} ${Math.floor(town.lon * 2)}`;
+    if (cells.has(cell)) continue;
+    cells.add(cell);
+    const id = freeId(town, byId);
+    const name = `${town.name} ${town.population > 50_000 ? 'Regional' : 'Municipal'} Airport`;
+    byId.set(id, { id, name, town, lat: town.lat + 0.03, lon: town.lon + 0.03 });
+  }
+  return byId;
+}
+
+let placed: Promise<Map<string, Airport>> | undefined;
+
+export const airportsById = () => (placed ??= placeAirports());
+
+export async function airportsNear(point: LatLon, count: number): Promise<Airport[]> {
+  const airports = (await airportsById()).values();
+  return sort(airports, (airport) => milesBetween(airport, point)).slice(0, count);
+}
