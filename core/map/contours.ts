@@ -6,6 +6,7 @@ import type { Position } from 'geojson';
 import simplify from 'simplify-js';
 import type { SlicedWork } from '../slices';
 import type { Grid } from './grid';
+import { ringArea } from './plane';
 import { toPosition, type StagePoint } from './stage';
 
 /** What MapLibre Native can draw of one polygon. */
@@ -153,17 +154,6 @@ function* countBands(
     if (row % 16 === 0) yield;
   }
   return bands;
-}
-
-/** Of a closed ring, whichever way it runs. */
-export function ringArea(points: readonly StagePoint[]): number {
-  let twice = 0;
-  for (let i = 1; i < points.length; i++) {
-    const a = points[i - 1]!;
-    const b = points[i]!;
-    twice += a.x * b.y - b.x * a.y;
-  }
-  return Math.abs(twice) / 2;
 }
 
 /** Simplifies a polygon, further than asked if the phone's map could not draw it otherwise. */
