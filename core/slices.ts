@@ -2,6 +2,7 @@
  * Long work that does not block a touch. The work is a generator that yields wherever it can pause,
  * and the runner hands the thread back once a slice is spent.
  */
+import { inTurn } from './storage/inTurn';
 
 export type SlicedWork<T> = Generator<void, T, void>;
 
@@ -32,3 +33,9 @@ export async function runSliced<T>(work: SlicedWork<T>, signal?: AbortSignal): P
     } while (performance.now() < sliceEnd);
   }
 }
+
+const nextJob = inTurn();
+
+/** For jobs that come in crowds. Side by side, their slices would add up and all would end late. */
+export const runInTurn = <T>(work: SlicedWork<T>, signal?: AbortSignal): Promise<T> =>
+  nextJob(() => runSliced(work, signal));

@@ -33,6 +33,21 @@ export const SAMPLE_SOURCES = {
     urls: /^https:\/\/api\.weather\.gov\/stations\//,
     load: async () => (await import('./nws/observations')).answerObservation,
   },
+  radar: {
+    label: 'Radar',
+    urls: /^https:\/\/opengeo\.ncep\.noaa\.gov\//,
+    load: async () => (await import('./map/radar')).answerRadar,
+  },
+  modelRain: {
+    label: 'Forecast rain',
+    urls: /^https:\/\/mesonet\.agron\.iastate\.edu\/.*\/hrrr\//,
+    load: async () => (await import('./map/radar')).answerModelRain,
+  },
+  mapForecast: {
+    label: 'Map temperature, clouds and wind',
+    urls: /^https:\/\/(graphical|digital)\.weather\.gov\//,
+    load: async () => (await import('./map/ndfd')).answerGriddedForecast,
+  },
 } satisfies Record<string, SampleSource>;
 
 export type SourceId = keyof typeof SAMPLE_SOURCES;
