@@ -1,5 +1,6 @@
 /** The user's settings. Each field is checked alone, so one bad value resets only itself. */
 import * as z from 'zod/mini';
+import { MAP_LAYERS } from './map/layers';
 import { oncePer } from './oncePer';
 import type { Units } from './quantities';
 import type { DataServices } from './services';
@@ -13,6 +14,7 @@ const settingsSchema = (localeUnits: Units) =>
     activePlaceId: z.catch(z.nullable(z.string()), null),
     locationMode: z.catch(z.enum(['device', 'manual']), 'manual'),
     disclaimerAccepted: z.catch(z.boolean(), false),
+    mapLayers: z.catch(z.array(z.enum(MAP_LAYERS)), ['radar']),
   });
 
 export type Settings = z.infer<ReturnType<typeof settingsSchema>>;

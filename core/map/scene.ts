@@ -35,6 +35,8 @@ export interface Scene {
 export interface ScenePart extends Scene {
   /** For a part that moves: what replaces `layers` at each tick, unless motion is off. */
   layersAt?(elapsedMs: number): SceneLayer[];
+  /** For a part that draws the terraces itself, in other colors. */
+  replacesLand?: boolean;
 }
 
 export interface Camera {

@@ -5,12 +5,13 @@ import type { Shape } from './contours';
 import { valueAt, type Grid } from './grid';
 import type { Stage, StagePoint } from './stage';
 
-export type ModelDetail = 'coarse' | 'full';
+/** A flat model is the outline and water alone, for as long as there is no terrain. */
+export type ModelDetail = 'flat' | 'coarse' | 'full';
 
 export interface StateModel {
   code: StateCode;
   detail: ModelDetail;
-  /** The same at either detail. */
+  /** The same at every detail. */
   stage: Stage;
   grid: Grid;
   /** Feet above sea level at each sample, as measured. */
@@ -19,7 +20,7 @@ export interface StateModel {
   heights: Float32Array;
   /** The share of each cell that lies in the state, from 0 to 1. */
   cover: Float32Array;
-  /** Feet at which each terrace starts, rising evenly. All of the state reaches the first. */
+  /** Feet at which each terrace starts, rising. All of the state reaches the first. */
   levels: number[];
   /** Scene meters: the top of the first terrace, and the thickness of each one above it. */
   plinth: number;
@@ -49,6 +50,6 @@ export function surfaceAt(model: StateModel, point: StagePoint): number {
 export const isOnLand = ({ grid, cover }: StateModel, point: StagePoint) =>
   valueAt(grid, cover, point) >= 0.5;
 
-/** Feet above sea level. */
-export const elevationAt = ({ grid, elevations }: StateModel, point: StagePoint) =>
-  valueAt(grid, elevations, point);
+/** Feet above sea level, which a flat model does not know. */
+export const elevationAt = ({ detail, grid, elevations }: StateModel, point: StagePoint) =>
+  detail === 'flat' ? null : valueAt(grid, elevations, point);

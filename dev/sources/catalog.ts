@@ -33,6 +33,11 @@ export const SAMPLE_SOURCES = {
     urls: /^https:\/\/api\.weather\.gov\/stations\//,
     load: async () => (await import('./nws/observations')).answerObservation,
   },
+  terrain: {
+    label: 'Terrain',
+    urls: /^https:\/\/s3\.amazonaws\.com\/elevation-tiles-prod\//,
+    load: async () => (await import('./map/terrain')).answerTerrain,
+  },
   radar: {
     label: 'Radar',
     urls: /^https:\/\/opengeo\.ncep\.noaa\.gov\//,
