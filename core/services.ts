@@ -2,7 +2,9 @@
  * Everything the app needs from outside itself. The phone entry hands in the real services and the
  * preview hands in stand-ins; no other code knows which it has.
  */
+import type { ComponentType } from 'react';
 import type { LatLon } from './geo';
+import type { MapViewProps } from './map/scene';
 import type { Units } from './quantities';
 
 export interface HttpOptions {
@@ -97,4 +99,6 @@ export interface DataServices {
 export interface Services extends DataServices {
   locator: DeviceLocator;
   geocoder: Geocoder;
+  /** Fills its parent with a scene. It may suspend while its renderer loads. */
+  MapView: ComponentType<MapViewProps>;
 }

@@ -6,6 +6,7 @@ import type { Geography } from './geography';
 import { columnLons, gridOver, rowLats, type Grid } from './grid';
 import { ringArea } from './plane';
 import { coverage, resample, soften } from './raster';
+import { castShadow } from './shadow';
 import { STAGE_SPAN, UNIT_METERS, type Bounds, type Stage } from './stage';
 import type { ModelDetail, StateModel } from './stateModel';
 import { layWater } from './water';
@@ -85,6 +86,7 @@ export function* buildModel(
     rise: Math.round((mix(RELIEF, ruggedness) * span) / count),
     terraces,
     water,
+    shadow: yield* castShadow(stage, outline),
   };
 }
 

@@ -1,9 +1,9 @@
 /** The opening view: the whole state, as large as the room between the controls allows. */
-import { extent, greatest } from 'd3-array';
+import { extent, greatest, sum } from 'd3-array';
 import { lens, pointsPerUnit, type Size } from './camera';
-import type { Path } from './plane';
+import { ringArea, type Path } from './plane';
 import type { Camera } from './scene';
-import { STAGE_SPAN, UNIT_METERS } from './stage';
+import { STAGE_SPAN, UNIT_METERS, type StagePoint } from './stage';
 
 export interface Insets {
   top: number;
@@ -12,11 +12,11 @@ export interface Insets {
   left: number;
 }
 
-const PITCH = 44;
+const PITCH = 42;
 
 /** A slight turn shows two walls. A wide state turns further if that makes it enough larger. */
-const BEARINGS = [-10, 10, -22, 22, -34, 34];
-const ZOOM_COST_PER_DEGREE = 0.006;
+const BEARINGS = [-9, 9, -18, 18];
+const ZOOM_COST_PER_DEGREE = 0.008;
 
 /** Scene meters of room left above the outline, for the land on it. */
 const HEADROOM = 0.05 * STAGE_SPAN * UNIT_METERS;
@@ -27,8 +27,20 @@ const MIN_ROOM_SHARE = 0.3;
 const HULL_DIRECTIONS = 24;
 const REFINEMENTS = 6;
 
-export function homeCamera(outline: readonly Path[], size: Size, insets: Insets): Camera {
-  const hull = extremePoints(outline.flat());
+/** Islets that would shrink the rest by more than this, as the Aleutians do, start out of view. */
+const ISLET_AREA_SHARE = 0.004;
+const ISLETS_MAX_ZOOM_COST = 0.3;
+
+export function homeCamera(outline: Path[], pin: StagePoint, size: Size, insets: Insets): Camera {
+  const isletArea = ISLET_AREA_SHARE * sum(outline, ringArea);
+  const mainLand = outline.filter((ring) => ringArea(ring) > isletArea);
+  const whole = bestView([pin, ...outline.flat()], size, insets);
+  const closer = bestView([pin, ...mainLand.flat()], size, insets);
+  return closer.zoom - whole.zoom > ISLETS_MAX_ZOOM_COST ? closer : whole;
+}
+
+function bestView(points: Path, size: Size, insets: Insets): Camera {
+  const hull = extremePoints(points);
   const views = BEARINGS.map((bearing) => fit(hull, bearing, size, insets));
   return greatest(views, (view) => view.zoom - Math.abs(view.bearing) * ZOOM_COST_PER_DEGREE)!;
 }

@@ -1,90 +1,139 @@
-/** The land as a part of the scene: its shadow, its terraces colored by true height, its water. */
+/** The land in the scene: its shadow, its terraces colored by true height, and its water. */
+import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
 import { scaleLinear } from 'd3-scale';
 import type { Look } from '../quantities';
-import { sceneSource, shapeFeature, type SceneLayer, type SceneSource } from './scene';
+import { ZOOM_LIMITS } from './baseStyle';
+import { pointsPerUnit } from './camera';
+import {
+  sceneSource,
+  shapeFeature,
+  type SceneLayer,
+  type ScenePart,
+  type SceneSource,
+} from './scene';
 import { terraceTop, type StateModel } from './stateModel';
 
 /** How far water stands above its terrace, as a share of the terrace's thickness. */
 export const WATER_LIFT = 0.25;
 
+/** How far east a terrace's shade falls on the one below, and how thick it is drawn. */
+const SHADE = { units: 0.72, meters: 8 };
+
 /** From lowland green through straw and rock to snow, at tones from 0 to 1. */
-const TONES = [0, 0.14, 0.3, 0.45, 0.6, 0.74, 0.87, 1];
+const TONES = [0, 0.13, 0.28, 0.43, 0.58, 0.73, 0.86, 1];
 const PALETTES = {
   light: {
-    land: ['#5FA777', '#84BC80', '#B7D391', '#E5DDA2', '#DDB981', '#BD9270', '#BBA79D', '#FFFFFF'],
-    water: '#6DB6DE',
-    plinth: '#8C7B68',
-    shadow: 'rgba(18, 38, 42, 0.16)',
+    land: ['#7DBB94', '#A0CF9C', '#CCE2A9', '#F0E9B8', '#EBCD9B', '#D0A685', '#C9B8AE', '#FFFFFF'],
+    water: '#62B1E0',
+    plinth: '#C9B79C',
+    shadow: 'rgba(0, 0, 0, 0.012)',
+    shade: { color: '#22304A', opacity: 0.2 },
   },
   dark: {
-    land: ['#2F6B55', '#478360', '#729C69', '#A5A873', '#AA8F62', '#957358', '#988983', '#E6ECEE'],
-    water: '#4489B3',
-    plinth: '#5B5148',
-    shadow: 'rgba(99, 207, 198, 0.1)',
+    land: ['#37755F', '#4F8D69', '#79A675', '#ABB27E', '#B39D70', '#9F8065', '#A39691', '#E6ECEE'],
+    water: '#4F9CCB',
+    plinth: '#75695B',
+    shadow: 'rgba(150, 220, 220, 0.008)',
+    shade: { color: '#04101A', opacity: 0.28 },
   },
 };
 
 /** Where true height falls on the palette. Only the high West reaches the snow. */
 const toneAt = scaleLinear(
-  [0, 350, 1200, 3000, 6000, 10_000, 12_500],
-  [0, 0.27, 0.42, 0.58, 0.74, 0.92, 1],
+  [0, 300, 1200, 3000, 6000, 9000, 11_500],
+  [0, 0.32, 0.48, 0.62, 0.76, 0.92, 1],
 ).clamp(true);
 
 /** A high plain starts greener than its height alone would make it, to leave its hills some range. */
-const FLOOR_TONE_SHARE = 0.3;
+const FLOOR_TONE_SHARE = 0.2;
 
 export function landSources(model: StateModel): SceneSource[] {
-  const { levels, terraces, water, plinth, rise } = model;
+  const { levels, terraces, water, shadow, plinth, rise } = model;
   const toneOf = scaleLinear(
     [0, levels.length - 1],
     [toneAt(levels[0]!) * FLOOR_TONE_SHARE, toneAt(levels.at(-1)!)],
   );
-  const slabs = (shapes: typeof terraces, from: number, to: number) =>
+  const slabs = (shapes: typeof terraces, lift: number) =>
     shapes.flatMap((shape, terrace) => {
       const top = terraceTop(model, terrace);
-      const properties = { base: top + from * rise, top: top + to * rise, tone: toneOf(terrace) };
+      const properties = { base: top - rise, top: top + lift * rise, tone: toneOf(terrace) };
       return shape.length > 0 ? [shapeFeature(shape, properties)] : [];
     });
+  const patches = shadow.filter((shape) => shape.length > 0);
   return [
+    sceneSource(
+      'shadow',
+      patches.map((shape) => shapeFeature(shape, {})),
+    ),
     sceneSource('plinth', [shapeFeature(terraces[0]!, { base: 0, top: plinth - rise })]),
-    sceneSource('land', slabs(terraces, -1, 0)),
-    sceneSource('water', slabs(water, -1, WATER_LIFT)),
+    sceneSource('land', slabs(terraces, 0)),
+    sceneSource('water', slabs(water, WATER_LIFT)),
   ];
 }
 
-type Paint = NonNullable<Extract<SceneLayer, { type: 'fill-extrusion' }>['paint']>;
+type Paint = Extract<SceneLayer, { type: 'fill-extrusion' }>['paint'];
 
-const solid = (source: string, color: Paint['fill-extrusion-color']): SceneLayer => ({
-  id: source,
+const solid = (id: string, source: string, paint: Paint): SceneLayer => ({
+  id,
   type: 'fill-extrusion',
   source,
   paint: {
-    'fill-extrusion-color': color,
     'fill-extrusion-base': ['get', 'base'],
     'fill-extrusion-height': ['get', 'top'],
     'fill-extrusion-vertical-gradient': false,
+    ...paint,
   },
 });
 
-export function landLayers(look: Look, pageColor: string): SceneLayer[] {
-  const { land, water, plinth, shadow } = PALETTES[look];
+/** The map shifts a layer by points, so the shift doubles with each zoom to stay put on the land. */
+const shadeShift = Object.values(ZOOM_LIMITS).flatMap((zoom) => [
+  zoom,
+  ['literal', [SHADE.units * pointsPerUnit(zoom), 0]],
+]);
+
+export function landLayers(look: Look, pageColor: string) {
+  const { land, water, plinth, shadow, shade } = PALETTES[look];
   const stops = TONES.flatMap((tone, i) => [tone, land[i]!]);
+  const byTone = ['interpolate', ['linear'], ['get', 'tone'], ...stops];
+  const byZoom = ['interpolate', ['exponential', 2], ['zoom'], ...shadeShift];
+  return {
+    beneath: [
+      { id: 'page', type: 'background', paint: { 'background-color': pageColor } },
+      {
+        id: 'shadow',
+        type: 'fill',
+        source: 'shadow',
+        paint: { 'fill-color': shadow, 'fill-antialias': false },
+      },
+      solid('plinth', 'plinth', { 'fill-extrusion-color': plinth }),
+    ],
+    terraces: [
+      solid('land', 'land', { 'fill-extrusion-color': byTone as ExpressionSpecification }),
+    ],
+    upon: [
+      solid('water', 'water', { 'fill-extrusion-color': water }),
+      // Every terrace is lit alike from above, so slopes would look flat without this.
+      solid('shade', 'land', {
+        'fill-extrusion-color': shade.color,
+        'fill-extrusion-opacity': shade.opacity,
+        'fill-extrusion-height': ['+', ['get', 'base'], SHADE.meters],
+        'fill-extrusion-translate': byZoom as ExpressionSpecification,
+      }),
+    ],
+  } satisfies Record<string, SceneLayer[]>;
+}
+
+/** The land and the weather, in the order in which they are drawn. */
+export function stackParts(
+  sources: SceneSource[],
+  { beneath, terraces, upon }: ReturnType<typeof landLayers>,
+  weather: readonly ScenePart[],
+): ScenePart[] {
+  const ground = weather.find((part) => part.replacesLand);
   return [
-    { id: 'page', type: 'background', paint: { 'background-color': pageColor } },
-    {
-      id: 'shadow',
-      type: 'line',
-      source: 'plinth',
-      layout: { 'line-join': 'round' },
-      paint: { 'line-color': shadow, 'line-width': 22, 'line-blur': 22, 'line-translate': [2, 3] },
-    },
-    solid('plinth', plinth),
-    solid('land', [
-      'interpolate',
-      ['linear'],
-      ['get', 'tone'],
-      ...stops,
-    ] as Paint['fill-extrusion-color']),
-    solid('water', water),
+    { sources, layers: beneath },
+    ground ?? { sources: [], layers: terraces },
+    { sources: [], layers: upon },
+    ...weather.filter((part) => part !== ground),
   ];
 }

@@ -66,10 +66,13 @@ export function toLatLon(stage: Stage, { x, y }: StagePoint): LatLon {
   return { lat: latAt(stage, y), lon: wrapLon(lonAt(stage, x)) };
 }
 
-/** Where the map draws a stage point, to a hundredth of a unit so that the GeoJSON stays short. */
+/** Positions are rounded to a hundredth of a unit, so that the GeoJSON stays short. */
+export const POSITION_STEPS = 100 / UNIT_DEGREES;
+
+/** Where the map draws a stage point. */
 export const toPosition = ({ x, y }: StagePoint): [number, number] => [
-  Math.round(x * 100) / 100_000,
-  Math.round(-y * 100) / 100_000,
+  Math.round(x * 100) / POSITION_STEPS,
+  Math.round(-y * 100) / POSITION_STEPS,
 ];
 
 export const fromPosition = (position: Position): StagePoint => ({

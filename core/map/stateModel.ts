@@ -28,6 +28,8 @@ export interface StateModel {
   /** For each level, the land that reaches it and the water that lies on it. */
   terraces: Shape[];
   water: Shape[];
+  /** Ever wider patches of the ground beneath, which add up to a soft shadow. */
+  shadow: Shape[];
 }
 
 type Steps = Pick<StateModel, 'levels' | 'plinth' | 'rise'>;

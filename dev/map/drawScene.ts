@@ -5,7 +5,11 @@ import type { Scene, SceneLayer } from '../../core/map/scene';
 
 const byId = <T extends { id: string }>(items: T[]) => new Map(items.map((it) => [it.id, it]));
 
-export function drawScene(map: GlMap, drawn: Scene, { sources, layers }: Scene): void {
+const drawnScenes = new WeakMap<GlMap, Scene>();
+
+export function drawScene(map: GlMap, { sources, layers }: Scene): void {
+  const drawn = drawnScenes.get(map) ?? { sources: [], layers: [] };
+  drawnScenes.set(map, { sources, layers });
   const [oldSources, newSources] = [byId(drawn.sources), byId(sources)];
   const [oldLayers, newLayers] = [byId(drawn.layers), byId(layers)];
   for (const id of oldLayers.keys()) if (!newLayers.has(id)) map.removeLayer(id);

@@ -67,6 +67,7 @@ export function testServices(overrides: Partial<Services> = {}) {
       position: () => Promise.reject(new Error('Location is denied')),
     },
     geocoder: { search: async () => [] },
+    MapView: () => null,
     ...overrides,
   } satisfies Partial<Services>;
 }

@@ -1,0 +1,66 @@
+/** The scene on MapLibre Native. */
+import {
+  Camera,
+  GeoJSONSource,
+  Layer,
+  Map,
+  type CameraRef,
+  type ViewStateChangeEvent,
+} from '@maplibre/maplibre-react-native';
+import { memo, useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { NativeSyntheticEvent } from 'react-native';
+import { BASE_STYLE, SOURCE_TILING, ZOOM_LIMITS } from '../core/map/baseStyle';
+import type { MapViewProps, SceneLayer } from '../core/map/scene';
+import { fromPosition, toPosition } from '../core/map/stage';
+
+export default function NativeMap(props: MapViewProps) {
+  const { scene, home, easeMs, onCameraChange, onLongPress, onPress } = props;
+  const camera = useRef<CameraRef>(null);
+  const [firstView] = useState({ ...home, center: toPosition(home.center) });
+  const [hasStyle, setHasStyle] = useState(false);
+
+  const goHome = useEffectEvent(() =>
+    camera.current?.easeTo({ ...home, center: toPosition(home.center), duration: easeMs }),
+  );
+  useEffect(() => {
+    if (hasStyle) goHome();
+  }, [home, hasStyle]);
+
+  function reportCamera({ nativeEvent }: NativeSyntheticEvent<ViewStateChangeEvent>) {
+    const { center, zoom, bearing, pitch } = nativeEvent;
+    if (hasStyle) onCameraChange({ center: fromPosition(center), zoom, bearing, pitch });
+  }
+
+  const { sources, layers } = hasStyle ? scene : { sources: [], layers: [] };
+  return (
+    <Map
+      testID="native-map"
+      mapStyle={BASE_STYLE}
+      // A surface view would not fade or slide with its tab.
+      androidView="texture"
+      attribution={false}
+      logo={false}
+      compass={false}
+      onDidFinishLoadingStyle={() => setHasStyle(true)}
+      onRegionIsChanging={reportCamera}
+      onRegionDidChange={reportCamera}
+      onPress={onPress}
+      onLongPress={({ nativeEvent: { point } }) => onLongPress({ x: point[0], y: point[1] })}
+    >
+      <Camera ref={camera} initialViewState={firstView} {...ZOOM_LIMITS} />
+      {/* A source writes out its GeoJSON whenever it renders, so layers are not its children. */}
+      {sources.map((source) => (
+        <GeoJSONSource key={source.id} {...SOURCE_TILING} {...source} />
+      ))}
+      {layers.map((layer, i) => (
+        <StackedLayer key={layer.id} layer={layer} belowId={layers[i - 1]?.id} />
+      ))}
+    </Map>
+  );
+}
+
+const StackedLayer = memo(function StackedLayer(props: { layer: SceneLayer; belowId?: string }) {
+  // On iOS, a layer whose `afterId` changes is removed and never put back.
+  const [afterId] = useState(props.belowId);
+  return <Layer {...props.layer} afterId={afterId} />;
+});
