@@ -1,5 +1,6 @@
 /** The box of radar that is fetched for a state, in plain degrees with north at the top. */
 import { toRadians, type LatLon } from '../geo';
+import { stageOf } from '../map/geography';
 import { wrapLon, type Bounds } from '../map/stage';
 import type { StateCode } from '../places/states';
 import type { PictureSize } from '../sources/png';
@@ -37,9 +38,10 @@ export interface RadarArea extends Bounds, PictureSize {
 }
 
 /** Its pixels are about square on the ground. American Samoa has no radar. */
-export function radarArea(code: StateCode, state: Bounds): RadarArea | null {
+export function radarArea(code: StateCode): RadarArea | null {
   if (code === 'AS') return null;
   const region = OUTLYING_REGIONS[code] ?? 'conus';
+  const state = stageOf(code).bounds;
   const reach = RADAR_REGIONS[region];
   const tidy = (degrees: number) => Number(degrees.toFixed(2));
   const west = tidy(Math.max(state.west - MARGIN_DEGREES, reach.west));

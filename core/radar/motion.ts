@@ -2,7 +2,7 @@
  * Measures how rain is moving by finding the shift that best lays one frame on the next: first for
  * the whole picture, then for overlapping blocks, so that each storm keeps its own course.
  */
-import { mean, minIndex, pairs } from 'd3-array';
+import { mean, minIndex, pairs, range } from 'd3-array';
 import type { Grid } from '../map/grid';
 import type { SlicedWork } from '../slices';
 import { HOUR_MS, MINUTE_MS } from '../time';
@@ -34,11 +34,19 @@ export interface Motion {
   grid: Grid;
   east: number[];
   south: number[];
+  /** The picture's motion as a whole, which dry blocks take. */
+  overall: Shift;
 }
 
 interface Shift {
   x: number;
   y: number;
+}
+
+/** How many cells the rain moved: in the whole picture, and around each corner of the tiles. */
+interface Shifts {
+  whole: Shift;
+  blocks: Shift[];
 }
 
 /** A frame's rain in larger cells. */
@@ -64,19 +72,28 @@ export function* measureMotion(
   for (const { time, echoes } of [...frames].sort((a, b) => a.time - b.time)) {
     shrunk.push({ time, ...(yield* shrink(area, echoes, cellPixels)) });
   }
-  const speeds: Shift[][] = [];
-  let isComparable = false;
-  for (const [before, after] of pairs(shrunk)) {
-    const gap = after.time - before.time;
-    if (gap < SHORTEST_GAP_MS || gap > LONGEST_GAP_MS) continue;
-    isComparable = true;
+  const steps = pairs(shrunk, (before, after) => ({
+    before,
+    after,
+    gap: after.time - before.time,
+  }));
+  const usable = steps.filter(({ gap }) => gap >= SHORTEST_GAP_MS && gap <= LONGEST_GAP_MS);
+  if (usable.length === 0) return null;
+
+  const found: (Shifts & { gap: number })[] = [];
+  for (const { before, after, gap } of usable) {
     const shifts = yield* blockShifts(before, after, { grid, tileCells, cellMiles, gap });
-    const scale = (cellPixels * MINUTE_MS) / gap;
-    if (shifts) speeds.push(shifts.map(({ x, y }) => ({ x: x * scale, y: y * scale })));
+    if (shifts) found.push({ ...shifts, gap });
   }
-  const average = (axis: keyof Shift) =>
-    Array.from({ length: grid.cols * grid.rows }, (_, i) => mean(speeds, (s) => s[i]![axis]) ?? 0);
-  return isComparable ? { grid, east: average('x'), south: average('y') } : null;
+  const speed = (cellsMoved: (shifts: Shifts) => number) =>
+    mean(found, (shifts) => (cellsMoved(shifts) * cellPixels * MINUTE_MS) / shifts.gap) ?? 0;
+  const everyCorner = range(grid.cols * grid.rows);
+  return {
+    grid,
+    east: everyCorner.map((i) => speed(({ blocks }) => blocks[i]!.x)),
+    south: everyCorner.map((i) => speed(({ blocks }) => blocks[i]!.y)),
+    overall: { x: speed(({ whole }) => whole.x), y: speed(({ whole }) => whole.y) },
+  };
 }
 
 function* shrink({ width, height }: RadarArea, echoes: Echoes, by: number): SlicedWork<Cells> {
@@ -99,12 +116,12 @@ function* shrink({ width, height }: RadarArea, echoes: Echoes, by: number): Slic
   return { cols, rows, rain };
 }
 
-/** For each corner of the tiles, how many cells the rain around it moved. Null if either is dry. */
+/** Null if either frame is dry. */
 function* blockShifts(
   before: Cells,
   after: Cells,
   layout: { grid: Grid; tileCells: number; cellMiles: number; gap: number },
-): SlicedWork<Shift[] | null> {
+): SlicedWork<Shifts | null> {
   const { grid, tileCells, cellMiles, gap } = layout;
   const cellsAt = (mph: number) => Math.ceil((mph * gap) / HOUR_MS / cellMiles);
   const tiles = yield* wetTiles(after, grid, tileCells);
@@ -120,7 +137,7 @@ function* blockShifts(
   const tileCosts: number[][] = [];
   for (const tile of tiles) tileCosts.push(yield* mismatches(before, after, tile, near));
 
-  const shifts: Shift[] = [];
+  const blocks: Shift[] = [];
   for (let corner = 0; corner < tiles.length; corner++) {
     // The last column of tiles is empty, so reaching round the left edge adds nothing.
     const block = [0, 1, grid.cols, grid.cols + 1].map((i) => corner - i).filter((i) => i >= 0);
@@ -128,10 +145,10 @@ function* blockShifts(
     const own = bestShift(costs, near) ?? whole;
     const squareMiles = block.reduce((sum, i) => sum + tiles[i]!.length, 0) * cellMiles ** 2;
     const trust = squareMiles / (squareMiles + TRUSTED_SQUARE_MILES);
-    shifts.push({ x: whole.x + (own.x - whole.x) * trust, y: whole.y + (own.y - whole.y) * trust });
+    blocks.push({ x: whole.x + (own.x - whole.x) * trust, y: whole.y + (own.y - whole.y) * trust });
     yield;
   }
-  return shifts;
+  return { whole, blocks };
 }
 
 /** The cells in or beside rain, for the tile southeast of each corner. */
