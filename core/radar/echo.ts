@@ -23,9 +23,13 @@ export function rainRate(dbz: number): number {
   return (reflectivity / 200) ** 0.625 / MM_PER_INCH;
 }
 
+export function echoAt(area: RadarArea, echoes: Echoes, point: LatLon): number {
+  const pixel = pixelAt(area, point);
+  return pixel === null ? UNKNOWN : echoes[pixel]!;
+}
+
 /** Inches an hour: 0 where the picture is clear, and null where it says nothing. */
 export function rainRateAt(area: RadarArea, echoes: Echoes, point: LatLon): number | null {
-  const pixel = pixelAt(area, point);
-  const echo = pixel === null ? UNKNOWN : echoes[pixel]!;
+  const echo = echoAt(area, echoes, point);
   return echo === UNKNOWN ? null : rainRate(echo / 2);
 }

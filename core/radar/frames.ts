@@ -1,5 +1,6 @@
 /** Loads a state's rain for any time, past or future. The map and the widgets both start here. */
 import { least, range } from 'd3-array';
+import type { StateCode } from '../places/states';
 import { runInTurn } from '../slices';
 import { fetchModelFrame, fetchModelRun } from '../sources/hrrr';
 import { fetchRadarFrame, fetchRadarTimes } from '../sources/mrms';
@@ -7,7 +8,7 @@ import { SourceError } from '../sources/request';
 import type { LoadContext, Resource } from '../storage/cache';
 import { fileShelf } from '../storage/fileShelf';
 import { MINUTE_MS } from '../time';
-import type { RadarArea } from './area';
+import { radarArea, type RadarArea } from './area';
 import type { Echoes } from './echo';
 import { LONGEST_GAP_MS, measureMotion, type Motion, type TimedEchoes } from './motion';
 import { nowcast } from './nowcast';
@@ -30,22 +31,27 @@ export type RainFrame =
   | { kind: 'nowcast'; time: number; history: RadarHistory }
   | { kind: 'forecast'; time: number; run: number };
 
-/** The newest time, then the listed one nearest to each step back. */
-export function pickHistory(listed: readonly number[], newest: number): RadarHistory {
-  const stepMs = RADAR_STEP_MIN * MINUTE_MS;
-  const earlier = range(1, 60 / RADAR_STEP_MIN + 1).flatMap((back) => {
-    const miss = (time: number) => Math.abs(newest - back * stepMs - time);
-    const close = listed.filter((time) => miss(time) < stepMs / 2);
-    return least(close, miss) ?? [];
-  });
-  return [newest, ...earlier];
+/** The listed time that is nearest, if one is within half a step. */
+export function timeNear(listed: readonly number[], wanted: number): number | undefined {
+  const miss = (time: number) => Math.abs(wanted - time) / MINUTE_MS;
+  return least(
+    listed.filter((time) => miss(time) < RADAR_STEP_MIN / 2),
+    miss,
+  );
+}
+
+function pickHistory(listed: readonly number[], newest: number): RadarHistory {
+  const back = range(RADAR_STEP_MIN, 61, RADAR_STEP_MIN);
+  return [newest, ...back.flatMap((min) => timeNear(listed, newest - min * MINUTE_MS) ?? [])];
 }
 
 /** A history is cached only once its newest frame is in a file, so it always opens offline. */
-export const radarHistory = (area: RadarArea): Resource<RadarHistory> => ({
-  key: `radar/${area.code}`,
+export const radarHistory = (code: StateCode): Resource<RadarHistory> => ({
+  key: `radar/${code}`,
   ttlMin: RADAR_TTL_MIN,
   async load(context) {
+    const area = radarArea(code);
+    if (!area) throw new SourceError('status', 'No radar covers the state', 404);
     const listed = await fetchRadarTimes(context, area.region);
     const current = listed.filter((time) => context.services.now() - time < RADAR_CURRENT_MS);
     const startingAt = async (time: number | undefined) => {
@@ -70,39 +76,54 @@ export function frameKey({ code }: RadarArea, frame: RainFrame): string {
   return `${code}-${frame.time}-${frame.kind}-${origin}`;
 }
 
-export async function loadEchoes(
-  context: LoadContext,
-  area: RadarArea,
-  frame: RainFrame,
-): Promise<Echoes> {
-  if (frame.kind !== 'nowcast') return (await context.cache.get(picture(area, frame))).body;
-  const [time] = frame.history;
-  const motion = await loadMotion(context, area, frame.history);
-  const newest = await loadEchoes(context, area, { kind: 'past', time });
-  return runInTurn(nowcast(area, newest, motion, (frame.time - time) / MINUTE_MS), context.signal);
-}
-
-const picture = (
-  area: RadarArea,
-  frame: Exclude<RainFrame, { kind: 'nowcast' }>,
-): Resource<Echoes> => ({
-  key: `radar-picture/${frameKey(area, frame)}`,
+/** Never watched itself: a watcher that left would cancel a load that others share. */
+const echoesOf = (area: RadarArea, frame: RainFrame): Resource<Echoes> => ({
+  key: `rain-echoes/${frameKey(area, frame)}`,
   ttlMin: Infinity,
   transient: true,
-  async load(context) {
-    const shelf = frameShelf(context, area);
-    const stored = await shelf.read(frameKey(area, frame));
-    if (stored) return stored;
-    if (context.services.now() - frame.time > OLDEST_FETCH_MS) {
-      throw new SourceError('shape', 'The frame has expired');
-    }
-    const echoes = await (frame.kind === 'past'
-      ? fetchRadarFrame(context, area, frame.time)
-      : fetchModelFrame(context, area, frame.run, frame.time));
-    await shelf.write(frameKey(area, frame), echoes);
-    return echoes;
-  },
+  load: (context) =>
+    frame.kind === 'nowcast'
+      ? estimate(context, area, frame.history, frame.time)
+      : loadPicture(context, area, frame),
 });
+
+export const loadEchoes = async ({ cache }: LoadContext, area: RadarArea, frame: RainFrame) =>
+  (await cache.get(echoesOf(area, frame))).body;
+
+export const rainEchoes = (area: RadarArea, frame: RainFrame): Resource<Echoes> => ({
+  ...echoesOf(area, frame),
+  key: `watched-echoes/${frameKey(area, frame)}`,
+  load: (context) => loadEchoes(context, area, frame),
+});
+
+async function estimate(
+  context: LoadContext,
+  area: RadarArea,
+  history: RadarHistory,
+  time: number,
+): Promise<Echoes> {
+  const motion = await loadMotion(context, area, history);
+  const newest = await loadEchoes(context, area, { kind: 'past', time: history[0] });
+  return runInTurn(nowcast(area, newest, motion, (time - history[0]) / MINUTE_MS));
+}
+
+async function loadPicture(
+  context: LoadContext,
+  area: RadarArea,
+  frame: Exclude<RainFrame, { kind: 'nowcast' }>,
+): Promise<Echoes> {
+  const shelf = frameShelf(context, area);
+  const stored = await shelf.read(frameKey(area, frame));
+  if (stored) return stored;
+  if (context.services.now() - frame.time > OLDEST_FETCH_MS) {
+    throw new SourceError('shape', 'The frame has expired');
+  }
+  const echoes = await (frame.kind === 'past'
+    ? fetchRadarFrame(context, area, frame.time)
+    : fetchModelFrame(context, area, frame.run, frame.time));
+  await shelf.write(frameKey(area, frame), echoes);
+  return echoes;
+}
 
 /** Frames are kept as plain echoes, so that reading one back costs no decode. */
 const frameShelf = ({ services }: LoadContext, { width, height }: RadarArea) =>

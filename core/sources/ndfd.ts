@@ -46,7 +46,7 @@ const parser = new XMLParser({
   attributeNamePrefix: '',
   parseTagValue: false,
   processEntities: false,
-  isArray: (tag) => LIST_TAGS.includes(tag),
+  isArray: (name, _path, _isLeaf, isAttribute) => !isAttribute && LIST_TAGS.includes(name),
   // Leaving the tens of thousands of values as text makes the parse six times quicker.
   stopNodes: SERIES_TAGS.map((tag) => `dwml.data.parameters.${tag}`),
 });

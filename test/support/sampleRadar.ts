@@ -57,6 +57,7 @@ export async function sampleRadarBody(address: string, now = SAMPLE_RADAR_NOW) {
   const listed = SAMPLE_RADAR_TIMES.map((time) => time + shift);
   const asked = url.searchParams.get('TIME');
   if (asked === null) return Buffer.from(capabilitiesXml(url, listed));
-  const picture = paintEchoes(url, MRMS_COLORS, dbzIn(Date.parse(asked) - shift));
-  return Buffer.from(await runSliced(picture));
+  const painting = paintEchoes(url, MRMS_COLORS, dbzIn(Date.parse(asked) - shift));
+  const { width, height, rgba } = await runSliced(painting);
+  return PNG.sync.write(Object.assign(new PNG({ width, height }), { data: Buffer.from(rgba) }));
 }

@@ -5,6 +5,7 @@ import type { LatLon } from '../../../core/geo';
 import { runSliced, type SlicedWork } from '../../../core/slices';
 import { HRRR_COLORS, RUN_LENGTH_MS } from '../../../core/sources/hrrr';
 import { MRMS_COLORS } from '../../../core/sources/mrms';
+import type { PictureSize } from '../../../core/sources/png';
 import { colorScale, type ColorStops } from '../../../core/sources/radarPicture';
 import { HOUR_MS, MINUTE_MS, startOfHour } from '../../../core/time';
 import { reply, type Answer } from '../reply';
@@ -12,6 +13,8 @@ import { reply, type Answer } from '../reply';
 const SCAN_MS = 2 * MINUTE_MS;
 const LISTED_SCANS = 60;
 const RUN_DELAY_MS = 110 * MINUTE_MS;
+
+type Picture = PictureSize & { rgba: Uint8Array<ArrayBuffer> };
 
 const isoSeconds = (time: number) => new Date(time).toISOString().replace('.000', '');
 
@@ -26,12 +29,12 @@ export function capabilitiesXml(url: URL, times: number[]): string {
 </WMS_Capabilities>`;
 }
 
-/** The RGBA PNG that a GetMap request asks for. It is clear where `dbzAt` gives 0. */
+/** The RGBA pixels that a GetMap request asks for. It is clear where `dbzAt` gives 0. */
 export function* paintEchoes(
   { searchParams }: URL,
   stops: ColorStops,
   dbzAt: (point: LatLon) => number,
-): SlicedWork<Uint8Array> {
+): SlicedWork<Picture> {
   const [west = 0, south = 0, east = 0, north = 0] = searchParams
     .get('BBOX')!
     .split(',')
@@ -48,7 +51,12 @@ export function* paintEchoes(
     }
     yield;
   }
-  return new Uint8Array(UPNG.encodeLL([rgba.buffer], width, height, 3, 1, 8));
+  return { width, height, rgba };
+}
+
+async function pictureReply(painting: SlicedWork<Picture>) {
+  const { width, height, rgba } = await runSliced(painting);
+  return reply(new Uint8Array(UPNG.encode([rgba.buffer], width, height, 0)));
 }
 
 export const answerRadar: Answer = async ({ url }, world) => {
@@ -62,7 +70,7 @@ export const answerRadar: Answer = async ({ url }, world) => {
   const time = Date.parse(asked);
   const hasExpired = world.now - time > (LISTED_SCANS + 1) * SCAN_MS;
   const dbzAt = (point: LatLon) => (hasExpired ? 0 : world.dbzAt(point, time));
-  return reply(await runSliced(paintEchoes(url, MRMS_COLORS, dbzAt)));
+  return pictureReply(paintEchoes(url, MRMS_COLORS, dbzAt));
 };
 
 export const answerModelRain: Answer = async ({ url }, world) => {
@@ -77,5 +85,5 @@ export const answerModelRain: Answer = async ({ url }, world) => {
   const part = (name: string) => Number(url.searchParams.get(name));
   const day = Date.UTC(part('year'), part('month') - 1, part('day'));
   const time = day + part('hour') * HOUR_MS + part('f') * MINUTE_MS;
-  return reply(await runSliced(paintEchoes(url, HRRR_COLORS, (point) => world.dbzAt(point, time))));
+  return pictureReply(paintEchoes(url, HRRR_COLORS, (point) => world.dbzAt(point, time)));
 };
