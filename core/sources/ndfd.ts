@@ -39,7 +39,7 @@ const TO_US_UNITS = new Map([
 ]);
 
 const SERIES_TAGS = ['temperature', 'cloud-amount', 'wind-speed', 'direction'];
-const LIST_TAGS = ['location', 'time-layout', 'start-valid-time', 'parameters', ...SERIES_TAGS];
+const LIST_TAGS = ['location', 'time-layout', 'start-valid-time', ...SERIES_TAGS];
 
 const parser = new XMLParser({
   ignoreAttributes: false,
@@ -48,7 +48,7 @@ const parser = new XMLParser({
   processEntities: false,
   isArray: (name, _path, _isLeaf, isAttribute) => !isAttribute && LIST_TAGS.includes(name),
   // Leaving the tens of thousands of values as text makes the parse six times quicker.
-  stopNodes: SERIES_TAGS.map((tag) => `dwml.data.parameters.${tag}`),
+  stopNodes: SERIES_TAGS.map((tag) => `parameters.${tag}`),
 });
 
 const seriesSchema = z.optional(
@@ -72,24 +72,25 @@ const dataSchema = z.object({
   'time-layout': z.array(
     z.object({ 'layout-key': z.string(), 'start-valid-time': z.array(z.string()) }),
   ),
-  parameters: z.array(
-    z.object({
-      'applicable-location': z.string(),
-      temperature: seriesSchema,
-      'cloud-amount': seriesSchema,
-      'wind-speed': seriesSchema,
-      direction: seriesSchema,
-    }),
-  ),
 });
 
-const replySchema = z.object({ dwml: z.object({ data: dataSchema }) });
+const headSchema = z.object({ dwml: z.object({ data: dataSchema }) });
+
+const pointSchema = z.object({
+  parameters: z.object({
+    'applicable-location': z.string(),
+    temperature: seriesSchema,
+    'cloud-amount': seriesSchema,
+    'wind-speed': seriesSchema,
+    direction: seriesSchema,
+  }),
+});
 
 export function* parseForecasts(xml: string, period: Period): SlicedWork<PointForecast[]> {
   if (!xml.trimEnd().endsWith('</dwml>')) throw new Error('The reply is not a whole forecast');
-  const tree: unknown = parser.parse(xml);
-  yield;
-  const { data } = replySchema.parse(tree).dwml;
+  // Each point's values are parsed apart, since the whole reply at once would block a touch.
+  const [head, ...blocks] = xml.split('<parameters ');
+  const { data } = headSchema.parse(parser.parse(`${head}</data></dwml>`)).dwml;
   const points = new Map(data.location.map((place) => [place['location-key'], place.point]));
   const layouts = new Map(
     data['time-layout'].map((it) => [it['layout-key'], it['start-valid-time'].map(Date.parse)]),
@@ -111,8 +112,10 @@ export function* parseForecasts(xml: string, period: Period): SlicedWork<PointFo
   }
 
   const forecasts: PointForecast[] = [];
-  for (const parameters of data.parameters) {
+  for (const block of blocks) {
     yield;
+    const element = `<parameters ${block.slice(0, block.indexOf('</parameters>'))}</parameters>`;
+    const { parameters } = pointSchema.parse(parser.parse(element));
     const point = points.get(parameters['applicable-location']);
     if (!point) throw new Error('The reply has values for a point that it does not list');
     forecasts.push({

@@ -77,20 +77,18 @@ export function atSeaLevel(model: StateModel, { points }: Lattice, temps: Field)
   });
 }
 
-/** °F, percent, mph, and the degrees that the wind blows from. */
-export function forecastAt(
-  model: StateModel,
-  lattice: Lattice,
-  hour: ForecastHour,
-  spot: StagePoint,
-) {
-  const read = blender(model.stage, lattice)(spot);
+/** Reads an hour at any spot: °F, percent, mph, and the degrees that the wind blows from. */
+export function forecastReader(model: StateModel, lattice: Lattice, hour: ForecastHour) {
+  const blendAt = blender(model.stage, lattice);
+  const temps = atSeaLevel(model, lattice, hour.temp);
   const known = (value: number) => (Number.isNaN(value) ? null : value);
-  const cooling = (elevationAt(model, spot) ?? 0) * FAHRENHEIT_PER_FOOT;
-  return {
-    temp: known(read(atSeaLevel(model, lattice, hour.temp)) - cooling),
-    cloud: known(read(hour.cloud)),
-    wind: known(read(hour.wind)),
-    windFrom: known(toDegrees(Math.atan2(read(hour.east), read(hour.north))) + 180),
+  return (spot: StagePoint) => {
+    const read = blendAt(spot);
+    return {
+      temp: known(read(temps) - (elevationAt(model, spot) ?? 0) * FAHRENHEIT_PER_FOOT),
+      cloud: known(read(hour.cloud)),
+      wind: known(read(hour.wind)),
+      windFrom: known(toDegrees(Math.atan2(read(hour.east), read(hour.north))) + 180),
+    };
   };
 }

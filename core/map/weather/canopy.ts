@@ -2,73 +2,80 @@
  * A cover that rests on the land in a few broad tiers. What is draped on it stays over its own
  * ground at any tilt, where one sheet above the peaks would seem to slide off the valleys.
  */
-import { range } from 'd3-array';
+import { pairs, range } from 'd3-array';
 import type { Feature } from 'geojson';
 import { oncePer } from '../../oncePer';
 import { runInTurn, type SlicedWork } from '../../slices';
 import { contours } from '../contours';
 import { gridOver, type Grid } from '../grid';
-import { resample, soften } from '../raster';
+import { resample } from '../raster';
 import { shapeFeature } from '../scene';
 import { UNIT_METERS } from '../stage';
 import { terraceTop, type StateModel } from '../stateModel';
 
-const CELLS = { flat: 128, coarse: 128, full: 160 };
-const TALLEST_TIER = 4 * UNIT_METERS;
-/** Clears the water, and the small hills that smoothing leaves out of a tier. */
-const CLEARANCE_TERRACES = 1.35;
-const BAND_THICKNESS = 0.22 * UNIT_METERS;
-/** A tier reaches this share of a cell under the next, so that no land shows between them. */
-const TUCK = 0.15;
+/** Every tier costs a pass over each frame, so mountain states trade some detail for speed. */
+const CELLS = { fine: 160, coarse: 124 };
+const MOST_FINE_TIERS = 3;
+const TALLEST_TIER = 4.05 * UNIT_METERS;
+/** Each tier overhangs the one below, so that the steepest tilt finds no bare land between them. */
+const OVERHANG_UNITS = 7.5;
+/** Enough to clear the water. */
+const CLEARANCE_TERRACES = 0.75;
+const BAND_GAP = 0.1 * UNIT_METERS;
 
 export interface Canopy {
   grid: Grid;
   cover: Float32Array;
-  tiers: { clip: Float32Array; base: number; top: number }[];
+  tiers: { clip: Float32Array; height: number }[];
 }
 
 export const canopyOf = oncePer((model: StateModel) => runInTurn(buildCanopy(model)));
 
 function* buildCanopy(model: StateModel): SlicedWork<Canopy> {
   const { levels, rise } = model;
-  const grid = gridOver(model.stage, CELLS[model.detail]);
-  const cover = yield* resample(model.grid, model.cover, grid);
-  const peaks = yield* highestNearby(grid, yield* resample(model.grid, model.heights, grid));
   const count = Math.min(Math.ceil((levels.length * rise) / TALLEST_TIER), levels.length) || 1;
+  const isFine = model.detail === 'full' && count <= MOST_FINE_TIERS;
+  const grid = gridOver(model.stage, isFine ? CELLS.fine : CELLS.coarse);
+  // Widened, or small islands would fall between the samples and never show rain.
+  const cover = yield* resample(model.grid, yield* highestNearby(model.grid, model.cover), grid);
+  const heights = yield* resample(model.grid, model.heights, grid);
+  let peaks = heights;
+  for (let reach = 0; reach < OVERHANG_UNITS; reach += grid.step) {
+    peaks = yield* highestNearby(grid, peaks);
+  }
   const firstTerraces = range(count + 1).map((tier) => Math.round((tier * levels.length) / count));
 
   const tiers: Canopy['tiers'] = [];
-  let reached = cover;
-  for (let tier = 0; tier < count; tier++) {
-    const next = firstTerraces[tier + 1]!;
-    const ceiling = levels[next] ?? Infinity;
-    const higher = yield* soften(
-      grid,
-      peaks.map((feet) => Number(feet >= ceiling)),
-    );
+  for (const [first, next] of pairs(firstTerraces)) {
+    const floor = first === 0 ? -Infinity : levels[first]!;
+    const buried = levels[next + 1] ?? Infinity;
     tiers.push({
-      clip: reached.map((share, i) => Math.min(share, cover[i]!, 1 + TUCK - higher[i]!)),
-      base: terraceTop(model, firstTerraces[tier]!),
-      top: terraceTop(model, next - 1 + CLEARANCE_TERRACES),
+      clip: cover.map((share, i) => (peaks[i]! >= floor && heights[i]! < buried ? share : 0)),
+      height: terraceTop(model, next - 1 + CLEARANCE_TERRACES),
     });
-    reached = higher;
     yield;
   }
   return { grid, cover, tiers };
 }
 
-function* highestNearby({ cols, rows }: Grid, feet: Float32Array): SlicedWork<Float32Array> {
-  const highest = feet.slice();
+function* highestNearby({ cols, rows }: Grid, values: Float32Array): SlicedWork<Float32Array> {
+  const highest = values.slice();
   for (let row = 1; row < rows - 1; row++) {
     for (let i = row * cols + 1, end = i + cols - 2; i < end; i++) {
-      highest[i] = Math.max(feet[i]!, feet[i - 1]!, feet[i + 1]!, feet[i - cols]!, feet[i + cols]!);
+      highest[i] = Math.max(
+        values[i]!,
+        values[i - 1]!,
+        values[i + 1]!,
+        values[i - cols]!,
+        values[i + cols]!,
+      );
     }
     yield;
   }
   return highest;
 }
 
-/** Slabs where values on the canopy's grid reach each threshold. `band` counts from `firstBand`. */
+/** Sheets where values on the canopy's grid reach each threshold. `band` counts from `firstBand`. */
 export function* drape(
   { grid, tiers }: Canopy,
   values: ArrayLike<number>,
@@ -76,12 +83,13 @@ export function* drape(
   firstBand = 0,
 ): SlicedWork<Feature[]> {
   const features: Feature[] = [];
-  for (const { clip, base, top } of tiers) {
+  for (const { clip, height } of tiers) {
     const shapes = yield* contours(grid, values, thresholds, { clip });
     for (const [i, shape] of shapes.entries()) {
       const band = firstBand + i;
+      const top = Math.round(height + band * BAND_GAP);
       if (shape.length > 0) {
-        features.push(shapeFeature(shape, { band, base, top: top + band * BAND_THICKNESS }));
+        features.push(shapeFeature(shape, { band, base: top, top }));
       }
     }
   }

@@ -1,10 +1,9 @@
 /** Cloud as thin, translucent decks above the peaks. The more cover, the more decks pile up. */
-import { cross, range } from 'd3-array';
+import { bisectLeft, cross, range } from 'd3-array';
 import type { Feature } from 'geojson';
-import type { Look } from '../../quantities';
 import type { SlicedWork } from '../../slices';
 import { contours } from '../contours';
-import { gridOver, pointOf } from '../grid';
+import { gridOver, indexAt, type Grid } from '../grid';
 import { resample, soften } from '../raster';
 import {
   sceneSource,
@@ -13,44 +12,72 @@ import {
   type ScenePart,
   type SceneSource,
 } from '../scene';
-import { UNIT_METERS, type StagePoint } from '../stage';
+import { UNIT_METERS } from '../stage';
 import { summitTop, type StateModel } from '../stateModel';
 import { fieldGrids } from './blend';
 import { slabLayer, type LayerStyle } from './paint';
+import { scatter } from './scatter';
 import type { StateForecast } from './stateForecast';
 
-/** The percent of cover at which each deck starts. */
-const DECKS = [20, 37, 54, 71, 88];
-const CELLS = 96;
-const MARGIN_CELLS = 5;
-const RIM_SOFTENINGS = 5;
-const ALTITUDE = 4 * UNIT_METERS;
-const DECK_GAP = 0.5 * UNIT_METERS;
+/** From the lowest, whose shade makes a cloud show on a light page. `from` is a depth of cloud. */
+const DECKS = [
+  { from: 0.5, opacity: 0.22, light: '#5679A6', dark: '#4A5C72' },
+  { from: 3, opacity: 0.3, light: '#EEF5FF', dark: '#C5D2DF' },
+  { from: 12, opacity: 0.2, light: '#FFFFFF', dark: '#DCE5EE' },
+  { from: 28, opacity: 0.18, light: '#FFFFFF', dark: '#E4EBF2' },
+  { from: 50, opacity: 0.2, light: '#FFFFFF', dark: '#EDF2F7' },
+  { from: 74, opacity: 0.26, light: '#FFFFFF', dark: '#FFFFFF' },
+];
+const DEPTHS = DECKS.map(({ from }) => from);
+/** Over other weather, even an overcast sky is only a haze. */
+const STRENGTH_OVER = { rain: 0.38, temperature: 0.55 };
 
-export const CLOUD_COLOR: Record<Look, string> = { light: '#FFFFFF', dark: '#DEE7F0' };
-/** Of one deck. Over other weather, even an overcast sky is only a haze. */
-const OPACITY = { alone: 0.2, overWeather: 0.075 };
+const CELLS = 112;
+const MARGIN_CELLS = 9;
+const ALTITUDE = 2.5 * UNIT_METERS;
+const DECK_GAP = 1.1 * UNIT_METERS;
+/** In stage units. */
+const PUFF = { gap: 15, smallest: 11, largest: 17 };
 
 export interface DrawnClouds {
   source: SceneSource;
   hours: number;
 }
 
-/** From 0 to 1 in rounded lumps, which give the decks the edge of a cloud instead of a contour. */
-const billow = ({ x, y }: StagePoint) =>
-  (Math.abs(Math.sin(x * 0.19 + 1.3 * Math.sin(y * 0.083))) +
-    Math.abs(Math.sin(y * 0.23 + 1.3 * Math.sin(x * 0.071)))) /
-  2;
+/** Overlapping domes over the land, from 0 to 1, which give plain cover the form of cloud. */
+function* puffs(model: StateModel, grid: Grid): SlicedWork<Float32Array> {
+  const form = new Float32Array(grid.cols * grid.rows);
+  for (const [n, center] of scatter(model, PUFF.gap).entries()) {
+    const size = PUFF.smallest + (PUFF.largest - PUFF.smallest) * Math.sin(n * n) ** 2;
+    const [radius, height] = [size / grid.step, Math.sqrt(size / PUFF.largest)];
+    const middle = indexAt(grid, center)!;
+    const reach = Math.floor(radius);
+    for (let down = -reach; down <= reach; down++) {
+      for (let across = -reach; across <= reach; across++) {
+        const i = middle + down * grid.cols + across;
+        const dome = height * (1 - (across * across + down * down) / (radius * radius));
+        if (dome > form[i]!) form[i] = dome;
+      }
+    }
+    yield;
+  }
+  return yield* soften(grid, form);
+}
+
+/** The percent of cover at which each sample clouds over, so that 40% hides 40% of the land. */
+function* onsets(model: StateModel, grid: Grid): SlicedWork<Float32Array> {
+  const form = yield* puffs(model, grid);
+  const cover = yield* resample(model.grid, model.cover, grid);
+  const ranked = form.filter((_, i) => cover[i]! > 0.02).sort();
+  yield;
+  return form.map((dome) =>
+    dome > 0 ? 100 - (100 * bisectLeft(ranked, dome)) / ranked.length : 101,
+  );
+}
 
 export function* drawClouds(model: StateModel, forecast: StateForecast): SlicedWork<DrawnClouds> {
   const grid = gridOver(model.stage, CELLS, MARGIN_CELLS);
-  let rim = yield* resample(model.grid, model.cover, grid);
-  for (let pass = 0; pass < RIM_SOFTENINGS; pass++) rim = yield* soften(grid, rim);
-  // Whole over all the land, then fading out beyond the border.
-  const form = rim.map(
-    (share, i) => Math.min(share * 3, 1) * (0.89 + 0.17 * billow(pointOf(grid, i))),
-  );
-
+  const onset = yield* onsets(model, grid);
   const fields = yield* fieldGrids(
     model.stage,
     forecast,
@@ -59,12 +86,9 @@ export function* drawClouds(model: StateModel, forecast: StateForecast): SlicedW
   const features: Feature[] = [];
   for (const [hour, field] of fields.values.entries()) {
     const percents = yield* resample(fields.grid, field, grid);
-    const shapes = yield* contours(
-      grid,
-      percents.map((percent, i) => percent * form[i]!),
-      DECKS,
-      { tolerance: 0.05, minArea: 2 },
-    );
+    // A little cover shows only the tops of the tallest puffs, and more cover joins them up.
+    const depths = percents.map((percent, i) => percent - onset[i]!);
+    const shapes = yield* contours(grid, depths, DEPTHS, { tolerance: 0.1, minArea: 2 });
     for (const [deck, shape] of shapes.entries()) {
       const top = summitTop(model) + ALTITUDE + deck * DECK_GAP;
       const layer = deckId(hour, deck);
@@ -82,11 +106,12 @@ export function cloudPart(
   shownHour: number | null,
   { look, isRainOn, isTemperatureOn }: LayerStyle,
 ): ScenePart {
-  const opacity = isRainOn || isTemperatureOn ? OPACITY.overWeather : OPACITY.alone;
+  const strength = isRainOn ? STRENGTH_OVER.rain : isTemperatureOn ? STRENGTH_OVER.temperature : 1;
   const layers = cross(range(hours), range(DECKS.length), (hour, deck): SceneLayer => {
     const id = deckId(hour, deck);
+    const { opacity, [look]: color } = DECKS[deck]!;
     return {
-      ...slabLayer(id, source.id, CLOUD_COLOR[look], hour === shownHour ? opacity : 0),
+      ...slabLayer(id, source.id, color, hour === shownHour ? opacity * strength : 0),
       filter: ['==', ['get', 'layer'], id],
     };
   });

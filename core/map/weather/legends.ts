@@ -1,10 +1,16 @@
 /** Each layer's scale in the user's units, or the reason why it shows nothing. */
 import { range } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
-import { convert, toFahrenheit, unitOf, type QuantityId, type Units } from '../../quantities';
+import {
+  convert,
+  formatNumber,
+  toFahrenheit,
+  unitOf,
+  type QuantityId,
+  type Units,
+} from '../../quantities';
 import { rainRate } from '../../radar/echo';
 import { LAYER_NAMES, type MapLayer } from '../layers';
-import { CLOUD_COLOR } from './clouds';
 import type { LayerStyle } from './paint';
 import { RAIN_BANDS } from './rain';
 import { temperatureTint, type TemperatureSpan } from './temperature';
@@ -27,8 +33,8 @@ const MEASURED: Record<MapLayer, QuantityId> = {
   wind: 'wind',
 };
 
-/** Stands for the land that shows through a clear sky. */
-const CLEAR_SKY = { light: '#7FA892', dark: '#35594D' };
+/** From the land that shows through a clear sky, to cloud. */
+const CLOUD_SCALE = { light: ['#84BC80', '#E4EAF0'], dark: ['#35694F', '#DCE5EE'] };
 const USUAL_SPAN: TemperatureSpan = [30, 90];
 const TEMPERATURE_COLORS = 13;
 
@@ -62,12 +68,16 @@ export const legendOf = (
 
 const SCALES: Record<MapLayer, (units: Units, style: LayerStyle, span: TemperatureSpan) => Scale> =
   {
-    radar: (units) => ({
-      colors: RAIN_BANDS.map(({ color }) => color),
-      labels: RAIN_BANDS.filter((_, band) => band % 2 === 0).map(({ dbz }) =>
-        String(Number(convert('rainRate', rainRate(dbz), units).toPrecision(1))),
-      ),
-    }),
+    radar(units) {
+      const rateAt = (band: 0 | 2 | 4) =>
+        Number(
+          Number(formatNumber('rainRate', rainRate(RAIN_BANDS[band].dbz), units)).toPrecision(1),
+        );
+      return {
+        colors: RAIN_BANDS.map(({ color }) => color),
+        labels: [`${rateAt(0)}`, `${rateAt(2)}`, `${rateAt(4)}+`],
+      };
+    },
 
     temp(units, style, [coldest, warmest]) {
       // Even ends give a whole number in the middle.
@@ -83,7 +93,7 @@ const SCALES: Record<MapLayer, (units: Units, style: LayerStyle, span: Temperatu
     },
 
     cloud: (_, { look }) => ({
-      colors: [CLEAR_SKY[look], CLOUD_COLOR[look]],
+      colors: CLOUD_SCALE[look],
       labels: ['0', '50', '100'],
     }),
 

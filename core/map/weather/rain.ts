@@ -17,14 +17,14 @@ import { NO_DATA_BAND, NO_DATA_COLOR, slabLayer } from './paint';
 
 /** Blue to pink, which neither the land nor mild temperatures use. */
 export const RAIN_BANDS = [
-  { dbz: LIGHTEST_RAIN_DBZ, color: '#9FD4FF', words: 'Very light rain' },
-  { dbz: 20, color: '#4C9DF8', words: 'Light rain' },
-  { dbz: 30, color: '#3657E0', words: 'Moderate rain' },
-  { dbz: 40, color: '#9632D9', words: 'Heavy rain' },
-  { dbz: 50, color: '#FF5CB8', words: 'Very heavy rain' },
+  { dbz: LIGHTEST_RAIN_DBZ, color: '#8CCBFF', words: 'Very light rain' },
+  { dbz: 20, color: '#2F8CFF', words: 'Light rain' },
+  { dbz: 30, color: '#2340E0', words: 'Moderate rain' },
+  { dbz: 40, color: '#9418E6', words: 'Heavy rain' },
+  { dbz: 50, color: '#FF3FB0', words: 'Very heavy rain' },
 ] as const;
 
-const OPACITY = 0.86;
+const OPACITY = 0.76;
 
 export interface DrawnRain {
   time: number;
@@ -120,7 +120,7 @@ export const rainPart = (
 });
 
 /** Null where no rain shows. */
-export function rainBandAt({ area, echoes }: DrawnRain, point: LatLon) {
+export function rainBandAt({ area, echoes }: Pick<DrawnRain, 'area' | 'echoes'>, point: LatLon) {
   const echo = echoAt(area, echoes, point);
   return RAIN_BANDS.filter(({ dbz }) => echo >= toEcho(dbz)).at(-1) ?? null;
 }

@@ -3,7 +3,7 @@ import { compassPoint } from '../../geo';
 import { formatValue, type Units } from '../../quantities';
 import type { StagePoint } from '../stage';
 import type { StateModel } from '../stateModel';
-import { forecastAt } from './blend';
+import { forecastReader } from './blend';
 import { hourIndexAt, type StateForecast } from './stateForecast';
 import type { Moment } from './timeline';
 
@@ -29,7 +29,7 @@ export function spotWeather(
     cloud = null,
     wind = null,
     windFrom = null,
-  } = hour ? forecastAt(model, forecast, hour, spot) : {};
+  } = hour ? forecastReader(model, forecast, hour)(spot) : {};
   const isCalm = wind !== null && wind < CALM_MPH;
   // A clear radar pixel may only be out of range, so it is no promise of dry weather.
   const dry = kind === 'forecast' ? 'No rain forecast' : 'No rain on radar';

@@ -20,7 +20,7 @@ import type { StateForecast } from './stateForecast';
 const BLOCK_UNITS = 5;
 
 /** Under rain the colors fade toward a neutral, or the blue of a cold day would pass for rain. */
-const FADED = { light: '#F1EDE2', dark: '#55605C' };
+const FADED = { light: '#F1EDE2', dark: '#7C8280' };
 const FADE_UNDER_RAIN = 0.42;
 const FADE_ALONE = { light: 0.08, dark: 0.16 };
 

@@ -13,21 +13,21 @@ import { pointsPerUnit } from '../camera';
 import { valueAt } from '../grid';
 import { sceneSource, type SceneLayer, type ScenePart, type SceneSource } from '../scene';
 import { toPosition, UNIT_METERS, type StagePoint } from '../stage';
-import { isOnLand, surfaceAt, type StateModel } from '../stateModel';
+import { surfaceAt, type StateModel } from '../stateModel';
 import { fieldGrids } from './blend';
 import type { LayerStyle } from './paint';
+import { scatter } from './scatter';
 import type { StateForecast } from './stateForecast';
 
 /** Streaks get no bolder beyond this. */
 export const STRONG_WIND_MPH = 30;
 export const WIND_INK: Record<Look, string> = { light: '14, 48, 62', dark: '255, 255, 255' };
 
-const SQUARE_UNITS_PER_LINE = 95;
-/** Islands get more than their share, or they would have hardly any. */
-const FEWEST_LINES = 70;
-const MOST_TRIES = 8000;
-const SHORTEST_UNITS = 5;
-const UNITS_PER_MPH = 1;
+const OPACITY = { light: 0.7, dark: 0.9 };
+
+const LINE_GAP_UNITS = 11;
+const SHORTEST_UNITS = 8;
+const UNITS_PER_MPH = 1.1;
 const SEGMENTS_EACH_WAY = 3;
 
 /** Lines take turns in groups, so that the streaks do not pulse as one. */
@@ -44,20 +44,8 @@ export interface DrawnWind {
   altitude: number;
 }
 
-/** Spread evenly but in no rows, by the R2 sequence. */
-function scatter(model: StateModel): StagePoint[] {
-  const { width, height } = model.stage;
-  const tries = (width * height) / SQUARE_UNITS_PER_LINE;
-  const seeds: StagePoint[] = [];
-  for (let n = 1; n < tries || (seeds.length < FEWEST_LINES && n < MOST_TRIES); n++) {
-    const seed = { x: ((n * 0.7548776662) % 1) * width, y: ((n * 0.569840291) % 1) * height };
-    if (isOnLand(model, seed)) seeds.push(seed);
-  }
-  return seeds;
-}
-
 export function* drawWind(model: StateModel, forecast: StateForecast): SlicedWork<DrawnWind> {
-  const seeds = scatter(model);
+  const seeds = scatter(model, LINE_GAP_UNITS);
   const fields = forecast.hours.flatMap(({ wind, east, north }) => [wind, east, north]);
   const { grid, values } = yield* fieldGrids(model.stage, forecast, fields);
 
@@ -96,6 +84,21 @@ export function* drawWind(model: StateModel, forecast: StateForecast): SlicedWor
 
 const groupId = (hour: number, group: number) => `wind-${hour}-${group}`;
 
+const widthByMph = (scale: number): ExpressionSpecification => [
+  '*',
+  scale,
+  ['interpolate', ['linear'], ['get', 'mph'], 0, 0.8, STRONG_WIND_MPH, 1.9],
+];
+const WIDTH: ExpressionSpecification = [
+  'interpolate',
+  ['linear'],
+  ['zoom'],
+  10,
+  widthByMph(1),
+  ZOOM_LIMITS.maxZoom,
+  widthByMph(2.4),
+];
+
 /** A streak whose head is this far along the line, and whose tail fades behind it. */
 function streak(head: number, look: Look): ExpressionSpecification {
   const inside = [head - TAIL, head, head + NOSE].filter((at) => at > 0 && at < 1);
@@ -130,8 +133,8 @@ export function windPart(
     layout: { 'line-cap': 'round' },
     paint: {
       'line-gradient': streak(head, look),
-      'line-opacity': hour === shownHour ? 0.85 : 0,
-      'line-width': ['interpolate', ['linear'], ['get', 'mph'], 0, 0.7, STRONG_WIND_MPH, 1.8],
+      'line-opacity': hour === shownHour ? OPACITY[look] : 0,
+      'line-width': WIDTH,
       'line-translate': translate,
       'line-translate-anchor': 'viewport',
     },
