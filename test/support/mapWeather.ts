@@ -1,4 +1,5 @@
 /** The map's weather loaded whole, without React, for tests and benchmarks. */
+import type { LatLon } from '../../core/geo';
 import type { StateModel } from '../../core/map/stateModel';
 import { drawnLayer } from '../../core/map/weather/forecastLayers';
 import { drawnRain, type DrawnRain } from '../../core/map/weather/rain';
@@ -8,11 +9,27 @@ import { radarArea } from '../../core/radar/area';
 import { modelRun, radarHistory } from '../../core/radar/frames';
 import type { Services } from '../../core/services';
 import { cacheOf, type LoadContext } from '../../core/storage/cache';
-import { testServices } from './services';
+import { forecastXml } from '../../dev/sources/map/ndfd';
+import { reply, testServices } from './services';
 
 export function loadContext(overrides: Partial<Services>): LoadContext {
   const services = testServices(overrides);
   return { services, cache: cacheOf(services) };
+}
+
+export const FORECAST_START = Date.UTC(2026, 5, 10, 18);
+const FAIR = { temp: 60, cloud: 20, wind: 10, windFrom: 270 };
+
+/** A context whose gridded forecast is fair but for what is given. Null is off the grid. */
+export function forecasting(
+  weatherAt: (point: LatLon, time: number) => Partial<typeof FAIR> | null,
+) {
+  const whole = (point: LatLon, time: number) => {
+    const given = weatherAt(point, time);
+    return given && { ...FAIR, ...given };
+  };
+  const fetch = async (url: string) => reply(forecastXml(new URL(url), whole));
+  return loadContext({ fetch, now: () => FORECAST_START });
 }
 
 /** In the time bar's order, less the steps that have no frame. */

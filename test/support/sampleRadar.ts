@@ -6,6 +6,7 @@ import type { RadarArea } from '../../core/radar/area';
 import { toEcho, type Echoes } from '../../core/radar/echo';
 import { runSliced } from '../../core/slices';
 import { MRMS_COLORS } from '../../core/sources/mrms';
+import type { ColorStops } from '../../core/sources/radarPicture';
 import { capabilitiesXml, paintEchoes } from '../../dev/sources/map/radar';
 import { sampleBytes } from './samples';
 
@@ -16,6 +17,9 @@ const BOX = { west: -130, north: 55, step: 0.02, width: 3500, height: 1750 };
 export const SAMPLE_RADAR_TIMES = range(8).map((i) => Date.UTC(2019, 5, 10) + i * STEP_MS);
 /** A clock for which the last frame is the newest. */
 export const SAMPLE_RADAR_NOW = SAMPLE_RADAR_TIMES.at(-1)! + 120_000;
+
+/** Where most rain fell, for lending to a state that was dry. */
+export const WETTEST_BOX = { west: -89, south: 40.5, east: -80, north: 46.5 };
 
 const grays = new Map<number, Uint8Array>();
 
@@ -57,7 +61,12 @@ export async function sampleRadarBody(address: string, now = SAMPLE_RADAR_NOW) {
   const listed = SAMPLE_RADAR_TIMES.map((time) => time + shift);
   const asked = url.searchParams.get('TIME');
   if (asked === null) return Buffer.from(capabilitiesXml(url, listed));
-  const painting = paintEchoes(url, MRMS_COLORS, dbzIn(Date.parse(asked) - shift));
+  return samplePicture(url, MRMS_COLORS, Date.parse(asked) - shift);
+}
+
+/** The RGBA PNG that a GetMap request asks for. */
+export async function samplePicture(url: URL, colors: ColorStops, time: number) {
+  const painting = paintEchoes(url, colors, dbzIn(time));
   const { width, height, rgba } = await runSliced(painting);
   return PNG.sync.write(Object.assign(new PNG({ width, height }), { data: Buffer.from(rgba) }));
 }
