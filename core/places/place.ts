@@ -1,4 +1,4 @@
-import type { LatLon } from '../geo';
+import { pointKey, type LatLon } from '../geo';
 import type { StateCode } from './states';
 
 export interface Place extends LatLon {
@@ -14,3 +14,9 @@ export interface Place extends LatLon {
   sortOrder: number;
   createdAt: number;
 }
+
+/** All that a source needs to know of a place. */
+export type PlacePoint = Pick<Place, 'id' | 'lat' | 'lon'>;
+
+/** For cache keys. The id alone would not do, since the device's place moves. */
+export const placeKey = (place: PlacePoint) => `${place.id}@${pointKey(place)}`;

@@ -63,6 +63,13 @@ export async function deletePlace(services: DataServices, id: string): Promise<v
   await changeSettings(services, { activePlaceId: activePlace(places, activePlaceId)?.id ?? null });
 }
 
+/** Puts a deleted place back where it was. */
+export const restorePlace = (services: DataServices, place: Place) =>
+  changePlaces(services, (places) => {
+    const others = places.filter(({ id }) => id !== place.id);
+    return [...others.slice(0, place.sortOrder), place, ...others.slice(place.sortOrder)];
+  });
+
 export const movePlace = (services: DataServices, id: string, steps: number) =>
   changePlaces(services, (places) => {
     const from = places.findIndex((place) => place.id === id);

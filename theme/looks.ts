@@ -1,0 +1,81 @@
+/** The colors of the light and the dark look, by role. Every text color holds 4.5:1 on its ground. */
+
+const light = {
+  page: '#EDF1EF',
+  card: '#FFFFFF',
+  inset: '#F5F8F6',
+  heading: '#12262A',
+  body: '#24393D',
+  muted: '#52676B',
+  disabled: '#A9B8B7',
+  accent: '#0B6E6B',
+  onAccent: '#FFFFFF',
+  accentWash: '#E9F5F3',
+  danger: '#B3261E',
+  warning: '#7A4A06',
+  warningFill: '#FBF0DC',
+  warningBorder: 'rgba(233, 161, 59, 0.5)',
+  divider: 'rgba(18, 38, 42, 0.08)',
+  track: '#E3EAE7',
+  pressed: 'rgba(18, 38, 42, 0.09)',
+  /** Stands in for glass, and backs controls over the map. */
+  floating: '#FBFDFC',
+  /** A selection that sits above its track. */
+  raised: '#FFFFFF',
+  scrim: 'rgba(8, 18, 20, 0.45)',
+};
+
+const dark: typeof light = {
+  page: '#0D1618',
+  card: '#172427',
+  inset: '#111D1F',
+  heading: '#FFFFFF',
+  body: '#DCE7E6',
+  muted: '#9FB3B2',
+  disabled: '#52676B',
+  accent: '#63CFC6',
+  onAccent: '#06211F',
+  accentWash: '#173535',
+  danger: '#F2958F',
+  warning: '#F3C57E',
+  warningFill: '#2B281C',
+  warningBorder: 'rgba(233, 161, 59, 0.4)',
+  divider: 'rgba(255, 255, 255, 0.09)',
+  track: '#0F1A1C',
+  pressed: 'rgba(255, 255, 255, 0.1)',
+  floating: '#213236',
+  raised: '#2E4246',
+  scrim: 'rgba(0, 0, 0, 0.6)',
+};
+
+export const LOOKS = { light, dark };
+export type Colors = typeof light;
+
+/** Behind the sentence, top to bottom, in either look. */
+export const SKY_GRADIENTS = {
+  day: ['#1A6CB3', '#0C5470'],
+  night: ['#24356B', '#131D3B'],
+  overcast: ['#4C6578', '#2C4252'],
+  wet: ['#2C5877', '#18344A'],
+  storm: ['#463F74', '#21253F'],
+  wintry: ['#45689A', '#2B4468'],
+  murky: ['#74614B', '#473F3B'],
+} as const;
+
+export const ON_SKY = {
+  text: '#FFFFFF',
+  muted: '#E8F0F6',
+  divider: 'rgba(255, 255, 255, 0.18)',
+} as const;
+
+/** The parts of a weather picture. */
+export const SKY_PAINT = {
+  sun: '#FFC21A',
+  moon: '#E9C869',
+  cloud: '#B7C3D1',
+  cloudOnSky: '#EEF3F8',
+  backCloud: '#8FA0B3',
+  rain: '#35B4E6',
+  snow: '#8DB8F2',
+  lightning: '#F5A623',
+} as const;

@@ -1,0 +1,79 @@
+/** The interface icons. Each is imported by its own path: the package's root doubles the bundle. */
+import { ArrowSquareOutIcon } from 'phosphor-react-native/src/icons/ArrowSquareOut';
+import { ArrowUpIcon } from 'phosphor-react-native/src/icons/ArrowUp';
+import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
+import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
+import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
+import { ChartLineIcon } from 'phosphor-react-native/src/icons/ChartLine';
+import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import { CircleHalfIcon } from 'phosphor-react-native/src/icons/CircleHalf';
+import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
+import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
+import { CloudSunIcon } from 'phosphor-react-native/src/icons/CloudSun';
+import { DatabaseIcon } from 'phosphor-react-native/src/icons/Database';
+import { DotsSixVerticalIcon } from 'phosphor-react-native/src/icons/DotsSixVertical';
+import { DropIcon } from 'phosphor-react-native/src/icons/Drop';
+import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
+import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
+import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import { MountainsIcon } from 'phosphor-react-native/src/icons/Mountains';
+import { NavigationArrowIcon } from 'phosphor-react-native/src/icons/NavigationArrow';
+import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
+import { RulerIcon } from 'phosphor-react-native/src/icons/Ruler';
+import { TextAlignLeftIcon } from 'phosphor-react-native/src/icons/TextAlignLeft';
+import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
+import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
+import { XIcon } from 'phosphor-react-native/src/icons/X';
+import { View } from 'react-native';
+import { useTheme, type Colors } from '../theme';
+
+const ICONS = {
+  back: CaretLeftIcon,
+  calendar: CalendarBlankIcon,
+  check: CheckIcon,
+  clock: ClockIcon,
+  close: XIcon,
+  delete: TrashIcon,
+  detail: TextAlignLeftIcon,
+  drop: DropIcon,
+  edit: PencilSimpleIcon,
+  external: ArrowSquareOutIcon,
+  forward: CaretRightIcon,
+  grip: DotsSixVerticalIcon,
+  home: CloudSunIcon,
+  locate: NavigationArrowIcon,
+  look: CircleHalfIcon,
+  map: MountainsIcon,
+  nerd: ChartLineIcon,
+  offline: WifiSlashIcon,
+  pin: MapPinIcon,
+  search: MagnifyingGlassIcon,
+  settings: GearSixIcon,
+  sources: DatabaseIcon,
+  unavailable: CloudSlashIcon,
+  units: RulerIcon,
+  up: ArrowUpIcon,
+  warning: WarningIcon,
+};
+
+export type IconName = keyof typeof ICONS;
+
+export interface IconProps {
+  name: IconName;
+  size?: number;
+  tone?: keyof Colors;
+  /** For a color that is not a role of the look. */
+  color?: string;
+  weight?: 'regular' | 'bold' | 'fill';
+}
+
+export function Icon({ name, size = 20, tone = 'muted', color, weight }: IconProps) {
+  const { colors } = useTheme();
+  const Glyph = ICONS[name];
+  return (
+    <View aria-hidden>
+      <Glyph size={size} color={color ?? colors[tone]} weight={weight} />
+    </View>
+  );
+}
