@@ -1,0 +1,4 @@
+import { phoneServices } from './platform/services';
+import { start } from './start';
+
+start(phoneServices());

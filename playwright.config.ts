@@ -1,0 +1,22 @@
+import { defineConfig } from '@playwright/test';
+import { launchOptions } from './test/support/chromium';
+
+const port = Number(process.env.PREVIEW_PORT ?? 8099);
+
+export default defineConfig({
+  testDir: 'test/browser',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    baseURL: `http://localhost:${port}`,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    // A zone that no US place has, so any use of the phone's own zone shows.
+    timezoneId: 'Asia/Tokyo',
+    launchOptions,
+  },
+  webServer: { command: `sirv dev/dist --single --dev --quiet --port ${port}`, port },
+});

@@ -1,0 +1,14 @@
+import { screen } from 'expo-router/testing-library';
+import { renderApp } from '../support/renderApp';
+
+test.each([
+  ['/', 'Next 24 hours'],
+  ['/day?date=2026-05-08', 'Hour by hour'],
+  ['/places', 'Saved'],
+  ['/settings', 'Detail level'],
+  ['/sources', 'National Weather Service'],
+  ['/welcome', 'Use my location'],
+])('%s renders', async (path, text) => {
+  await renderApp(path);
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+});

@@ -1,0 +1,50 @@
+import { oldForecastWarning } from '../../core/forecast/outlook';
+import type { Place } from '../../core/places/place';
+import { useSettings } from '../../state/userData';
+import { useWeather } from '../../state/weather';
+import { FreshnessNotice, UpdatedStamp } from '../freshness';
+import { Notice } from '../Notice';
+import { TabPage } from '../Page';
+import { PageTitle } from '../PageTitle';
+import { PlacePill } from '../PlacePill';
+import { FailureCard, Loaded, LoadingCard } from '../statusCards';
+import { Headline } from './Headline';
+import { HourCells } from './HourCells';
+import { PlaceSwipe } from './PlaceSwipe';
+import { WeekCard } from './WeekCard';
+
+export function HomeScreen({ place }: { place: Place }) {
+  const { forecast, hourly, atHand, outlook, refresh } = useWeather(place);
+  const isBare = useSettings().detailLevel === 'superBasic';
+  const hasForecast = outlook.sentence !== null;
+  // When only the forecast has failed, the temperature and the hours still show.
+  const hasAnything = hasForecast || (!forecast.isFetching && outlook.current.temp !== null);
+  const oldWarning = forecast.entry && oldForecastWarning(forecast.entry.body, atHand.now);
+
+  return (
+    <TabPage pill={<PlacePill />} onRefresh={refresh}>
+      <PlaceSwipe placeId={place.id}>
+        <PageTitle>{place.name}</PageTitle>
+        {hasForecast && <FreshnessNotice view={forecast} zone={place.timeZone} />}
+        {hasForecast && oldWarning && <Notice text={oldWarning} />}
+        {hasAnything && <Headline outlook={outlook} isBare={isBare} />}
+        {hasAnything && !isBare && (
+          <Loaded view={hourly} loadingLabel="Getting the hours">
+            {() => (
+              <HourCells
+                key={place.id}
+                title="Next 24 hours"
+                hours={outlook.hours}
+                clock={atHand}
+              />
+            )}
+          </Loaded>
+        )}
+        {hasForecast && !isBare && <WeekCard days={outlook.days} today={outlook.today} />}
+        {hasForecast && <UpdatedStamp view={forecast} />}
+        {!hasForecast && forecast.isFetching && <LoadingCard label="Getting the forecast" />}
+        {!hasForecast && !forecast.isFetching && <FailureCard onRetry={refresh} />}
+      </PlaceSwipe>
+    </TabPage>
+  );
+}

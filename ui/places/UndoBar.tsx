@@ -1,0 +1,25 @@
+import { StyleSheet } from 'react-native';
+import { Portal, Snackbar } from 'react-native-paper';
+import { RADIUS, SPACE, TOUCH_SIZE } from '../../theme';
+
+export interface UndoBarProps {
+  text: string;
+  onUndo(): void;
+  onDismiss(): void;
+}
+
+export function UndoBar({ text, onUndo, onDismiss }: UndoBarProps) {
+  const action = { label: 'Undo', onPress: onUndo, contentStyle: styles.action };
+  return (
+    <Portal>
+      <Snackbar visible action={action} onDismiss={onDismiss} style={styles.bar}>
+        {text}
+      </Snackbar>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { margin: SPACE.lg, borderRadius: RADIUS.cell },
+  action: { minHeight: TOUCH_SIZE },
+});
