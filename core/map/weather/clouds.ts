@@ -16,7 +16,7 @@ import { UNIT_METERS } from '../stage';
 import { summitTop, type StateModel } from '../stateModel';
 import { fieldGrids } from './blend';
 import { slabLayer, type LayerStyle } from './paint';
-import { scatter } from './scatter';
+import { markScale, scatter } from './scatter';
 import type { StateForecast } from './stateForecast';
 
 /** From the lowest, whose shade makes a cloud show on a light page. `from` is a depth of cloud. */
@@ -36,22 +36,22 @@ const CELLS = 112;
 const MARGIN_CELLS = 9;
 const ALTITUDE = 2.5 * UNIT_METERS;
 const DECK_GAP = 1.1 * UNIT_METERS;
-/** In stage units. */
-const PUFF = { gap: 15, smallest: 11, largest: 17 };
+/** The gap and radius are in stage units, and the others are shares of the largest puff. */
+const PUFF = { gap: 17, radius: 18, smallest: 0.65, rim: 0.25 };
 
 export interface DrawnClouds {
   source: SceneSource;
   hours: number;
 }
 
-/** Overlapping domes over the land, from 0 to 1, which give plain cover the form of cloud. */
-function* puffs(model: StateModel, grid: Grid): SlicedWork<Float32Array> {
+/** Overlapping domes over all the land, from 0 to 1, which give plain cover the form of cloud. */
+function* puffs(model: StateModel, grid: Grid, land: readonly number[]): SlicedWork<Float32Array> {
+  const scale = markScale(model);
   const form = new Float32Array(grid.cols * grid.rows);
-  for (const [n, center] of scatter(model, PUFF.gap).entries()) {
-    const size = PUFF.smallest + (PUFF.largest - PUFF.smallest) * Math.sin(n * n) ** 2;
-    const [radius, height] = [size / grid.step, Math.sqrt(size / PUFF.largest)];
-    const middle = indexAt(grid, center)!;
-    const reach = Math.floor(radius);
+  function raise(middle: number) {
+    const size = PUFF.smallest + (1 - PUFF.smallest) * Math.sin(middle * middle) ** 2;
+    const radius = (size * scale * PUFF.radius) / grid.step;
+    const [reach, height] = [Math.floor(radius), Math.sqrt(size)];
     for (let down = -reach; down <= reach; down++) {
       for (let across = -reach; across <= reach; across++) {
         const i = middle + down * grid.cols + across;
@@ -59,20 +59,25 @@ function* puffs(model: StateModel, grid: Grid): SlicedWork<Float32Array> {
         if (dome > form[i]!) form[i] = dome;
       }
     }
-    yield;
   }
+  for (const center of scatter(model, PUFF.gap * scale)) yield raise(indexAt(grid, center)!);
+  // Capes and islands that the scatter missed.
+  for (const i of land) if (form[i]! < 1.5 * PUFF.rim) yield raise(i);
   return yield* soften(grid, form);
 }
 
 /** The percent of cover at which each sample clouds over, so that 40% hides 40% of the land. */
 function* onsets(model: StateModel, grid: Grid): SlicedWork<Float32Array> {
-  const form = yield* puffs(model, grid);
   const cover = yield* resample(model.grid, model.cover, grid);
-  const ranked = form.filter((_, i) => cover[i]! > 0.02).sort();
+  const land = range(cover.length).filter((i) => cover[i]! > 0.1);
+  const form = yield* puffs(model, grid, land);
+  const ranked = Float32Array.from(land, (i) => form[i]!).sort();
   yield;
-  return form.map((dome) =>
-    dome > 0 ? 100 - (100 * bisectLeft(ranked, dome)) / ranked.length : 101,
-  );
+  return form.map((dome) => {
+    const rank = dome < PUFF.rim ? 0 : bisectLeft(ranked, dome) / land.length;
+    // A little of the dome's own slope keeps the outer edge smooth, where the rank is flat.
+    return 100 - 92 * rank - 12 * (dome - PUFF.rim);
+  });
 }
 
 export function* drawClouds(model: StateModel, forecast: StateForecast): SlicedWork<DrawnClouds> {

@@ -1,6 +1,7 @@
 /** Each layer's scale in the user's units, or the reason why it shows nothing. */
 import { range } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
+import { UNAVAILABLE } from '../../freshness';
 import {
   convert,
   formatNumber,
@@ -21,7 +22,7 @@ export type LayerStatus = keyof typeof NOTES;
 const NOTES = {
   loading: null,
   ready: null,
-  failed: 'Data unavailable right now',
+  failed: UNAVAILABLE,
   uncovered: 'Not covered here',
   gap: 'No data for this time',
 };

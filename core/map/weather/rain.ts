@@ -15,13 +15,16 @@ import type { StateModel } from '../stateModel';
 import { canopyOf, drape, type Canopy } from './canopy';
 import { NO_DATA_BAND, NO_DATA_COLOR, slabLayer } from './paint';
 
-/** Blue to pink, which neither the land nor mild temperatures use. */
+/**
+ * Periwinkle to pink, which neither the land, its lakes nor the temperature uses. The words name no
+ * kind, because radar cannot tell rain from snow.
+ */
 export const RAIN_BANDS = [
-  { dbz: LIGHTEST_RAIN_DBZ, color: '#8CCBFF', words: 'Very light rain' },
-  { dbz: 20, color: '#2F8CFF', words: 'Light rain' },
-  { dbz: 30, color: '#2340E0', words: 'Moderate rain' },
-  { dbz: 40, color: '#9418E6', words: 'Heavy rain' },
-  { dbz: 50, color: '#FF3FB0', words: 'Very heavy rain' },
+  { dbz: LIGHTEST_RAIN_DBZ, color: '#9DB8FF', words: 'Very light precipitation' },
+  { dbz: 20, color: '#3D78FF', words: 'Light precipitation' },
+  { dbz: 30, color: '#1F2FD6', words: 'Moderate precipitation' },
+  { dbz: 40, color: '#9418E6', words: 'Heavy precipitation' },
+  { dbz: 50, color: '#FF3FB0', words: 'Very heavy precipitation' },
 ] as const;
 
 const OPACITY = 0.76;

@@ -38,8 +38,12 @@ export const hasForecastGrid = (code: StateCode) => code !== 'AS';
 
 const hasValues = (field: Field) => field.some((value) => value !== null);
 
+/** Wind is drawn only with its direction. */
+const canDraw = (hour: ForecastHour | undefined, layer: ForecastLayer) =>
+  hasValues(hour?.[layer === 'wind' ? 'east' : layer] ?? []);
+
 export const hasLayer = ({ hours }: StateForecast, layer: ForecastLayer) =>
-  hours.some((hour) => hasValues(hour[layer]));
+  hours.some((hour) => canDraw(hour, layer));
 
 export const stateForecast = (code: StateCode): Resource<StateForecast> => ({
   key: `state-forecast/${code}`,
@@ -86,5 +90,5 @@ export function hourIndexAt({ hours }: StateForecast, time: number): number {
 /** The index of the hour that a layer shows at a time, or null if it has no values then. */
 export function shownHour(forecast: StateForecast, layer: ForecastLayer, time: number) {
   const index = hourIndexAt(forecast, time);
-  return hasValues(forecast.hours[index]?.[layer] ?? []) ? index : null;
+  return canDraw(forecast.hours[index], layer) ? index : null;
 }

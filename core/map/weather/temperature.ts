@@ -21,7 +21,7 @@ const BLOCK_UNITS = 5;
 
 /** Under rain the colors fade toward a neutral, or the blue of a cold day would pass for rain. */
 const FADED = { light: '#F1EDE2', dark: '#7C8280' };
-const FADE_UNDER_RAIN = 0.42;
+const fadeUnderRain = scaleLinear([14, 50], [0.6, 0.34]).clamp(true);
 const FADE_ALONE = { light: 0.08, dark: 0.16 };
 
 /** °F, over all the land and all the hours. */
@@ -29,7 +29,7 @@ export type TemperatureSpan = [coldest: number, warmest: number];
 
 export const temperatureTint = (fahrenheit: number, { look, isRainOn }: LayerStyle) =>
   scaleLinear([temperatureFill(fahrenheit), FADED[look]])(
-    isRainOn ? FADE_UNDER_RAIN : FADE_ALONE[look],
+    isRainOn ? fadeUnderRain(fahrenheit) : FADE_ALONE[look],
   );
 
 export function* drawTemperature(

@@ -17,13 +17,13 @@ export const PRESENT_INDEX = OFFSETS_MIN.indexOf(0);
 
 export interface Moment {
   time: number;
-  /** Its place on the bar. Hourly steps fall on the nearest whole hour. */
-  offsetMin: number;
   /** Where its rain comes from. */
   kind: RainFrame['kind'];
 }
 
 export interface TimeStep extends Moment {
+  /** Its place on the bar. Hourly steps fall on the nearest whole hour. */
+  offsetMin: number;
   /** "−20 min", "Now", "+2 h" */
   offset: string;
   basis: (typeof BASES)[Moment['kind']];

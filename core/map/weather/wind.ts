@@ -16,7 +16,7 @@ import { toPosition, UNIT_METERS, type StagePoint } from '../stage';
 import { surfaceAt, type StateModel } from '../stateModel';
 import { fieldGrids } from './blend';
 import type { LayerStyle } from './paint';
-import { scatter } from './scatter';
+import { markScale, scatter } from './scatter';
 import type { StateForecast } from './stateForecast';
 
 /** Streaks get no bolder beyond this. */
@@ -25,7 +25,7 @@ export const WIND_INK: Record<Look, string> = { light: '14, 48, 62', dark: '255,
 
 const OPACITY = { light: 0.7, dark: 0.9 };
 
-const LINE_GAP_UNITS = 11;
+const LINE_GAP_UNITS = 13;
 const SHORTEST_UNITS = 8;
 const UNITS_PER_MPH = 1.1;
 const SEGMENTS_EACH_WAY = 3;
@@ -45,7 +45,7 @@ export interface DrawnWind {
 }
 
 export function* drawWind(model: StateModel, forecast: StateForecast): SlicedWork<DrawnWind> {
-  const seeds = scatter(model, LINE_GAP_UNITS);
+  const seeds = scatter(model, LINE_GAP_UNITS * markScale(model));
   const fields = forecast.hours.flatMap(({ wind, east, north }) => [wind, east, north]);
   const { grid, values } = yield* fieldGrids(model.stage, forecast, fields);
 

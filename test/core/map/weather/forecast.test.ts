@@ -22,7 +22,7 @@ import { recording } from '../../../support/services';
 const model = await madeUpModel('CO');
 const ATOLLS_OFF_THE_MAP = ['Wake Island', 'Taulaga'];
 const PLAIN = { x: 200, y: 150 };
-const PRESENT = { time: FORECAST_START, offsetMin: 0, kind: 'past' } as const;
+const PRESENT = { time: FORECAST_START, kind: 'past' } as const;
 const anySpot = fc.record({ x: fc.nat(255), y: fc.nat(Math.floor(model.stage.height)) });
 
 const forecastOf = (weatherAt: Parameters<typeof forecasting>[0]) =>

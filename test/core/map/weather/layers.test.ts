@@ -82,7 +82,7 @@ describe('rain', () => {
           expect(sheet.top).toBeLessThan(surfaceAt(model, spot) + 5 * UNIT_METERS);
         }
         expect(topAt(rain.slabs, { ...spot, x: spot.x + 8 })).toBeUndefined();
-        expect(rainBandAt(rain, pin)?.words).toBe('Heavy rain');
+        expect(rainBandAt(rain, pin)?.words).toBe('Heavy precipitation');
         expect(rainBandAt(rain, { ...pin, lat: pin.lat + 0.3 })).toBeNull();
       }),
       { numRuns: 15, examples: [[PEAK]] },

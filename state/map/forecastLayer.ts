@@ -1,0 +1,72 @@
+/** Loads and draws temperature, cloud or wind. The three share one forecast. */
+import { useQueries } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import type { StateModel } from '../../core/map/stateModel';
+import { drawnLayer, type DrawnLayer } from '../../core/map/weather/forecastLayers';
+import type { LayerStatus } from '../../core/map/weather/legends';
+import type { LayerStyle } from '../../core/map/weather/paint';
+import {
+  hasForecastGrid,
+  hasLayer,
+  shownHour,
+  stateForecast,
+  type ForecastLayer,
+} from '../../core/map/weather/stateForecast';
+import type { Moment } from '../../core/map/weather/timeline';
+import type { StateCode } from '../../core/places/states';
+import { cacheOf } from '../../core/storage/cache';
+import { useResource } from '../resource';
+import { useServices } from '../services';
+import { useLastKnown } from './lastKnown';
+
+interface LayerContext {
+  code: StateCode;
+  model: StateModel | null;
+  steps: readonly Moment[];
+  active: boolean;
+}
+
+export function useForecastLayer(
+  layer: ForecastLayer,
+  isOn: boolean,
+  { code, model, steps, active }: LayerContext,
+) {
+  const cache = cacheOf(useServices());
+  const source = useResource(stateForecast(code), {
+    enabled: isOn && active && hasForecastGrid(code),
+  });
+  const resources = isOn && model && source.entry ? [drawnLayer(model, layer, source.entry)] : [];
+  const [drawing] = useQueries({
+    queries: resources.map((resource) => ({ ...cache.queryOptions(resource), enabled: active })),
+  });
+  const drawn = useLastKnown(drawing?.data?.body ?? null, isOn && code);
+  const isLeftOut = drawn !== null && !hasLayer(drawn.forecast, layer);
+
+  return {
+    layer,
+    drawn,
+    fetchedAt: source.entry?.fetchedAt ?? null,
+
+    statusAt(index: number): LayerStatus {
+      if (!hasForecastGrid(code)) return 'uncovered';
+      if (drawn && shownHour(drawn.forecast, layer, steps[index]!.time) !== null) return 'ready';
+      if (source.isFetching || drawing?.isPending) return 'loading';
+      if (source.hasFailed || drawing?.isError || isLeftOut) return 'failed';
+      return drawn ? 'gap' : 'loading';
+    },
+
+    retry() {
+      if (source.hasFailed || drawing?.isError || isLeftOut) void source.refresh();
+    },
+  };
+}
+
+/** They stay the same objects through an hour, so the map is told nothing on the steps between. */
+export function useForecastParts(
+  { layer, drawn }: { layer: ForecastLayer; drawn: DrawnLayer | null },
+  time: number,
+  style: LayerStyle,
+) {
+  const hour = drawn && shownHour(drawn.forecast, layer, time);
+  return useMemo(() => drawn?.partsAt(hour, style) ?? [], [drawn, hour, style]);
+}
