@@ -53,17 +53,25 @@ export interface Situation {
 export function situation(given: Situation): WeatherAtHand {
   const { at, fetchedAt = at, date = THURSDAY, zone = CHICAGO, station, hasHours = true } = given;
   const { temps = [70], winds = [5], texts = ['Partly Cloudy'], wet = [] } = given;
-  const timeOf = (hour) => instantAt(date, zone) + hour * HOUR_MS;
+  const midnight = instantAt(date, zone);
+  const timeOf = (hour) => midnight + hour * HOUR_MS;
   const opening = startOfHour(timeOf(fetchedAt));
   const ends = range(9)
-    .flatMap((day) => [6, 18].map((hour) => ({ end: instantAt(addDays(date, day), zone, hour), hour })))
+    .flatMap((day) =>
+      [6, 18].map((hour) => ({ end: instantAt(addDays(date, day), zone, hour), hour })),
+    )
     .filter(({ end }) => end > opening)
     .slice(0, 14);
 
   const halves = ends.map(({ end, hour }, index) => {
     const nth = (list) => list[Math.min(index, list.length - 1)];
     const start = ends[index - 1]?.end ?? opening;
-    const own = { isDaytime: hour === 18, temp: nth(temps), windSpeed: nth(winds), shortText: nth(texts) };
+    const own = {
+      isDaytime: hour === 18,
+      temp: nth(temps),
+      windSpeed: nth(winds),
+      shortText: nth(texts),
+    };
     const hours = range(start, end, HOUR_MS).map((time) => {
       const spell = wet.findLast(([from, until]) => time >= timeOf(from) && time < timeOf(until));
       const falling = spell && { precipChance: spell[2], shortText: spell[3] };

@@ -13,7 +13,12 @@ describe('current conditions', () => {
   test('fall back field by field: to the next station, then to this forecast hour', () => {
     const near = report(weather.now, { humidity: 40 });
     const far = report(weather.now, { temp: 64, humidity: 90 });
-    expect(withReports(near, far)).toMatchObject({ temp: 64, humidity: 40, wind: 12, pressure: null });
+    expect(withReports(near, far)).toMatchObject({
+      temp: 64,
+      humidity: 40,
+      wind: 12,
+      pressure: null,
+    });
   });
 
   test('ignore a report that is over two hours old', () => {
@@ -28,7 +33,10 @@ describe('current conditions', () => {
   });
 
   test('are missing, never 0 or the day’s high, with no report and no hours', () => {
-    expect(currentConditions({ ...weather, hours: [] })).toMatchObject({ temp: null, feelsLike: null });
+    expect(currentConditions({ ...weather, hours: [] })).toMatchObject({
+      temp: null,
+      feelsLike: null,
+    });
   });
 });
 
@@ -63,7 +71,9 @@ describe('the service’s wording', () => {
   });
 
   test('implies a chance exactly when it names something that falls', () => {
-    const word = fc.constantFrom(...'Rain Snow then Chance Slight Fog Blowing And Sunny'.split(' '));
+    const word = fc.constantFrom(
+      ...'Rain Snow then Chance Slight Fog Blowing And Sunny'.split(' '),
+    );
     fc.assert(
       fc.property(fc.array(fc.oneof(word, fc.string())), (words) => {
         const { precip, impliedChance } = readCondition(words.join(' '));

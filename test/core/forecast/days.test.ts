@@ -8,7 +8,8 @@ import { HOUR_MS } from '../../../core/time';
 import { situation, THURSDAY } from '../../support/forecasts';
 import { SPRINGFIELD } from '../../support/places';
 
-const rows = (given) => forecastDays(situation(given)).map(({ date, high, low }) => [date, high, low]);
+const rows = (given) =>
+  forecastDays(situation(given)).map(({ date, high, low }) => [date, high, low]);
 
 describe('the seven days', () => {
   test('a day takes the night that follows it', () => {
@@ -48,7 +49,9 @@ describe('the seven days', () => {
   });
 
   test('a row has one full label for a screen reader', () => {
-    const [, friday] = forecastDays(situation({ at: 10, temps: [70, 50, 72, 0], wet: [[32, 36, 60, 'Rain Likely']] }));
+    const [, friday] = forecastDays(
+      situation({ at: 10, temps: [70, 50, 72, 0], wet: [[32, 36, 60, 'Rain Likely']] }),
+    );
     expect(spokenDay(friday, THURSDAY, 'us')).toBe(
       'Friday, May 8, Rain likely, high 72°, low 0°, chance of precipitation 60%',
     );
@@ -88,7 +91,7 @@ describe('the outlook', () => {
 });
 
 describe('the week’s line', () => {
-  const highs = (...list) => list.flatMap((high) => [high, 30]);
+  const highs = (...list) => list.flatMap((high) => [high, high]);
   const on = (day, chance = 70, text = 'Rain') => [day * 24 + 12, day * 24 + 15, chance, text];
   const MONDAY = '2026-05-04';
 

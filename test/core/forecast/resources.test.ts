@@ -1,5 +1,9 @@
 import { expect, test } from 'vitest';
-import { forecastResource, hourlyResource, observationsResource } from '../../../core/forecast/resources';
+import {
+  forecastResource,
+  hourlyResource,
+  observationsResource,
+} from '../../../core/forecast/resources';
 import { cacheOf } from '../../../core/storage/cache';
 import { DAY_MS, HOUR_MS } from '../../../core/time';
 import { sourceOf } from '../../../dev/sources/catalog';
@@ -25,7 +29,9 @@ test('the parts of one place share a single points lookup', async () => {
   const { cache, countOf } = setUp();
   const parts = [forecastResource, hourlyResource, observationsResource];
   await Promise.all(parts.map((resource) => cache.get(resource(SPRINGFIELD))));
-  expect(['points', 'forecast', 'hourly', 'stations', 'observations'].map(countOf)).toEqual([1, 1, 1, 1, 1]);
+  expect(['points', 'forecast', 'hourly', 'stations', 'observations'].map(countOf)).toEqual([
+    1, 1, 1, 1, 1,
+  ]);
 });
 
 test('a grid address that starts to answer 404 repeats the points lookup', async () => {
@@ -60,7 +66,10 @@ test('a link to another host is never followed', async () => {
 
 test.each([
   ['has no temperature', { temperature: { unitCode: 'wmoUnit:degC', value: null } }],
-  ['failed its quality check', { temperature: { unitCode: 'degC', value: 70, qualityControl: 'X' } }],
+  [
+    'failed its quality check',
+    { temperature: { unitCode: 'degC', value: 70, qualityControl: 'X' } },
+  ],
   ['comes in an unknown unit', { temperature: { unitCode: 'wmoUnit:K', value: 290 } }],
   ['is three hours old', { timestamp: new Date(SAMPLE_NOW - 3 * HOUR_MS).toISOString() }],
 ])('the next station is asked when the nearest report %s', async (_, fault) => {
@@ -81,5 +90,7 @@ test.each([
     }
   });
   const { body: reports } = await cache.get(observationsResource(SPRINGFIELD));
-  expect(reports.filter(({ temp }) => temp !== null)).toMatchObject([{ stationId: 'KTWO', temp: 68 }]);
+  expect(reports.filter(({ temp }) => temp !== null)).toMatchObject([
+    { stationId: 'KTWO', temp: 68 },
+  ]);
 });

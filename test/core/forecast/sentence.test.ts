@@ -70,7 +70,15 @@ test('a forecast that is wholly past says nothing', () => {
 
 describe('for any forecast', () => {
   const whole = (min, max) => fc.integer({ min, max });
-  const text = fc.constantFrom('Rain', 'Snow', 'Rain And Snow', 'Sleet', 'Freezing Rain', STORMS, 'Fog');
+  const text = fc.constantFrom(
+    'Rain',
+    'Snow',
+    'Rain And Snow',
+    'Sleet',
+    'Freezing Rain',
+    STORMS,
+    'Fog',
+  );
   const spell = fc
     .tuple(whole(0, 50), whole(1, 20), whole(0, 100), text)
     .map(([from, length, ...rest]) => [from, from + length, ...rest]);
@@ -86,7 +94,9 @@ describe('for any forecast', () => {
       station: fc.option(fc.record({ temp: whole(-40, 115), feelsLike: whole(-70, 130), text })),
       hasHours: fc.boolean(),
     })
-    .map(({ ageMinutes, ...given }) => situation({ ...given, at: given.fetchedAt + ageMinutes / 60 }));
+    .map(({ ageMinutes, ...given }) =>
+      situation({ ...given, at: given.fetchedAt + ageMinutes / 60 }),
+    );
 
   const holds = (check) => () =>
     fc.assert(
@@ -107,7 +117,10 @@ describe('for any forecast', () => {
     'no named hour is past or outside the two periods',
     holds((sentence, { weather, hours }) => {
       const allowed = hours.map(({ start }) => formatHour(start + HOUR_MS, weather.zone));
-      const named = sentence.replace('midnight', '12 am').replace('noon', '12 pm').match(/\d+ [ap]m/g);
+      const named = sentence
+        .replace('midnight', '12 am')
+        .replace('noon', '12 pm')
+        .match(/\d+ [ap]m/g);
       expect(allowed).toEqual(expect.arrayContaining(named ?? []));
     }),
   );

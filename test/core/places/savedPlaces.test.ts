@@ -1,14 +1,28 @@
 import { describe, expect, test } from 'vitest';
 import { addPlace } from '../../../core/places/addPlace';
-import { followDevice, startFollowingDevice, stopFollowingDevice } from '../../../core/places/devicePlace';
-import { deletePlace, movePlace, nameProblem, placesOf, renamePlace, restorePlace } from '../../../core/places/savedPlaces';
+import {
+  followDevice,
+  startFollowingDevice,
+  stopFollowingDevice,
+} from '../../../core/places/devicePlace';
+import {
+  deletePlace,
+  movePlace,
+  nameProblem,
+  placesOf,
+  renamePlace,
+  restorePlace,
+} from '../../../core/places/savedPlaces';
 import { settingsOf } from '../../../core/settings';
 import { sampleFetch } from '../../../dev/sources/sampleFetch';
 import { DENVER, NORTON, SPRINGFIELD } from '../../support/places';
 import { recording, reply, switchableConnectivity, testServices } from '../../support/services';
 
 const sample = sampleFetch({ now: Date.now, scenario: 'fair' });
-const names = (services) => placesOf(services).value.get().map(({ name }) => name);
+const names = (services) =>
+  placesOf(services)
+    .value.get()
+    .map(({ name }) => name);
 const settings = (services) => settingsOf(services).value.get();
 
 /** The sample world's points reply, with some fields changed. */
@@ -26,7 +40,11 @@ async function withPlaces(...places) {
 describe('adding a place', () => {
   test('saves it with its zone, and makes it active', async () => {
     const services = await withPlaces(SPRINGFIELD, DENVER);
-    expect(placesOf(services).value.get()[1]).toMatchObject({ name: 'Denver, CO', timeZone: 'America/Denver', sortOrder: 1 });
+    expect(placesOf(services).value.get()[1]).toMatchObject({
+      name: 'Denver, CO',
+      timeZone: 'America/Denver',
+      sortOrder: 1,
+    });
     expect(settings(services).activePlaceId).toBe(DENVER.id);
   });
 
@@ -84,7 +102,11 @@ describe('saved places', () => {
   });
 
   test('a name must have 1 to 60 characters', () => {
-    expect(['  ', 'x'.repeat(60), 'x'.repeat(61)].map(nameProblem)).toEqual(['Enter a name', null, 'Use at most 60 characters']);
+    expect(['  ', 'x'.repeat(60), 'x'.repeat(61)].map(nameProblem)).toEqual([
+      'Enter a name',
+      null,
+      'Use at most 60 characters',
+    ]);
   });
 });
 

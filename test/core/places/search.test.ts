@@ -16,7 +16,7 @@ const SPELLINGS = {
   'St. Louis, MO': ['St. Louis', 'saint louis', 'st louis mo', 'St.Louis'],
   'Cañon City, CO': ['Cañon City', 'canon city'],
   'Dillon, CO': ['Dillon, CO', 'dillon colorado'],
-  'New York City, NY': ['new york', 'NYC', 'New York, New York', 'new york city', 'New York, N.Y.'],
+  'New York, NY': ['new york', 'NYC', 'New York, New York', 'new york city', 'New York, N.Y.'],
   'Washington, DC': ['Washington, D.C.', 'washington dc'],
   'Fort Worth, TX': ['Ft. Worth', 'fort  worth'],
   'Winston-Salem, NC': ['winston salem', 'Winston-Salem, North Carolina'],
@@ -50,7 +50,9 @@ test('every town is found by its name and state, in any case', () => {
 });
 
 test('text that names no town finds none', () => {
-  expect(['zzzz', '00000', '((', '.*', '東京', 'constructor', 'Paris, France'].flatMap(find)).toEqual([]);
+  expect(
+    ['zzzz', '00000', '((', '.*', '東京', 'constructor', 'Paris, France'].flatMap(find),
+  ).toEqual([]);
 });
 
 test('text that is too short or too long gets the reason', () => {

@@ -9,7 +9,9 @@ import { nwsSample } from '../../support/sampleNws';
 import { hasSamples, samplesIn } from '../../support/samples';
 import { reply, testServices } from '../../support/services';
 
-const answering = (body, status) => ({ services: testServices({ fetch: async () => reply(body, status) }) });
+const answering = (body, status) => ({
+  services: testServices({ fetch: async () => reply(body, status) }),
+});
 const recorded = (path) => answering(nwsSample(`nws/${path}`));
 const forecastIn = (path) => fetchForecast(recorded(path), '', 'here');
 const named = (pattern) => samplesIn('nws', pattern).map((path) => path.replace('nws/', ''));
@@ -39,13 +41,19 @@ describe.skipIf(!hasSamples)('recorded replies', () => {
     const inFahrenheit = ({ temperature }) =>
       temperature?.unitCode ? Math.round(temperature.value * 1.8 + 32) : temperature;
     expect(periods.map(({ temp }) => temp)).toEqual(sent.map(inFahrenheit));
-    expect(periods.map((p) => p.precipChance)).toEqual(sent.map((p) => p.probabilityOfPrecipitation.value));
-    expect(periods.slice(1).map(({ start }) => start)).toEqual(periods.slice(0, -1).map(({ end }) => end));
+    expect(periods.map((p) => p.precipChance)).toEqual(
+      sent.map((p) => p.probabilityOfPrecipitation.value),
+    );
+    expect(periods.slice(1).map(({ start }) => start)).toEqual(
+      periods.slice(0, -1).map(({ end }) => end),
+    );
     expect(periods.map((p) => p.windSpeed !== null)).toEqual(sent.map((p) => Boolean(p.windSpeed)));
   });
 
   test('wind is the top of its range, as text and as a measurement', async () => {
-    expect((await forecastIn('lumberton-nj-feature-flags/forecast.json')).periods[0].windSpeed).toBeCloseTo(25, 1);
+    expect(
+      (await forecastIn('lumberton-nj-feature-flags/forecast.json')).periods[0].windSpeed,
+    ).toBeCloseTo(25, 1);
     expect((await forecastIn('relative-norton-ma/forecast.json')).periods[0].windSpeed).toBe(9);
   });
 
@@ -73,8 +81,17 @@ describe.skipIf(!hasSamples)('recorded replies', () => {
   });
 
   test('a report’s other readings come out in US units', async () => {
-    const { decoded } = await fetchObservation(recorded('new-york-ny/observation-latest-KNYC.json'), 'KNYC');
-    expect(decoded).toMatchObject({ feelsLike: 8.21, wind: 9.17, windFrom: 280, visibility: 10, text: 'Clear' });
+    const { decoded } = await fetchObservation(
+      recorded('new-york-ny/observation-latest-KNYC.json'),
+      'KNYC',
+    );
+    expect(decoded).toMatchObject({
+      feelsLike: 8.21,
+      wind: 9.17,
+      windFrom: 280,
+      visibility: 10,
+      text: 'Clear',
+    });
     expect(Math.round(decoded.pressure)).toBe(30);
   });
 
@@ -82,7 +99,9 @@ describe.skipIf(!hasSamples)('recorded replies', () => {
     const body = nwsSample(`nws/${path}`);
     await expect(fetchForecast(answering(body), '', '')).rejects.toMatchObject({ kind: 'shape' });
     vi.useFakeTimers();
-    const outcome = fetchForecast(answering(body, body.status), '', '').catch((error) => error.status);
+    const outcome = fetchForecast(answering(body, body.status), '', '').catch(
+      (error) => error.status,
+    );
     await vi.runAllTimersAsync();
     vi.useRealTimers();
     expect(await outcome).toBe(body.status);
@@ -90,20 +109,19 @@ describe.skipIf(!hasSamples)('recorded replies', () => {
 
   // prettier-ignore
   test.each([
-    ['dst-fall-estes-park-co', '2025-11-01T08:40Z', 'America/Denver', ''],
-    ['dst-spring-jackson-falls-il', '2026-03-07T08:45Z', 'America/Chicago', ''],
-    ['ice-storm-red-river-gorge-ky', '2026-01-24T08:41Z', 'America/New_York', ''],
-    ['lumberton-nj-feature-flags', '2025-12-19T13:00Z', 'America/New_York', ''],
-    ['new-york-ny', '2026-01-20T18:51Z', 'America/New_York', ''],
-    ['relative-guam', '2026-05-14T16:35Z', 'Pacific/Guam', ''],
-    ['relative-north-slope-ak', '2026-06-02T17:05Z', 'America/Anchorage', ''],
+    ['dst-fall-estes-park-co', '2025-11-01T08:40Z', 'America/Denver', 'Freezing and dry overnight, cool today'],
+    ['dst-spring-jackson-falls-il', '2026-03-07T08:45Z', 'America/Chicago', 'Cool with a chance of thunderstorms overnight, rain likely after 6 am'],
+    ['ice-storm-red-river-gorge-ky', '2026-01-24T08:41Z', 'America/New_York', 'Freezing and dry overnight, snow likely after 3 pm'],
+    ['lumberton-nj-feature-flags', '2025-12-19T13:00Z', 'America/New_York', 'Rain likely until noon, windy'],
+    ['new-york-ny', '2026-01-20T18:51Z', 'America/New_York', 'Freezing and dry'],
+    ['relative-guam', '2026-05-14T16:35Z', 'Pacific/Guam', 'Warm and humid overnight, hot today'],
+    ['relative-north-slope-ak', '2026-06-02T17:05Z', 'America/Anchorage', 'Cold and dry, freezing tonight'],
     ['relative-norton-ma', '2026-07-15T20:01Z', 'America/New_York', 'Hot and smoky'],
   ])('%s gives its sentence, 24 hours and 7 days', async (folder, time, zone, sentence) => {
     const [periods, hours] = await Promise.all(
       ['forecast', 'hourly'].map(async (part) => (await forecastIn(named(new RegExp(`${folder}/${part}`))[0])).periods),
     );
     const outlook = outlookOf({ periods, hours, observations: [], now: Date.parse(time), zone }, NORTON, 'us');
-    if (!sentence) console.log(folder, outlook.sentence, periods.slice(0,2).map(p=>[p.temp,p.precipChance,p.windSpeed,p.shortText].join()), hours.slice(0,24).map(h=>h.precipChance).join(' '), hours[0].temp);
     expect(outlook.sentence).toBe(sentence);
     expect([outlook.hours.length, outlook.days.length]).toEqual([24, 7]);
     expect([...outlook.hours, ...outlook.days].filter(({ sky }) => !sky)).toEqual([]);
@@ -116,7 +134,11 @@ test('whatever a period’s fields hold, the parser gives numbers or null, or re
   await fc.assert(
     fc.asyncProperty(field, field, async (temperature, windSpeed) => {
       const periods = [{ ...times, isDaytime: true, temperature, windSpeed }];
-      await fetchForecast(answering({ properties: { updateTime: times.startTime, periods } }), '', '').then(
+      await fetchForecast(
+        answering({ properties: { updateTime: times.startTime, periods } }),
+        '',
+        '',
+      ).then(
         ({ periods: [read] }) => {
           expect(read.temp).toBe(typeof temperature === 'number' ? temperature + 0 : null);
           expect(read.windSpeed).toBeNull();

@@ -12,7 +12,9 @@ async function outcomeOf(answer, overrides = {}) {
   const times = [];
   const fetch = async () => answer(times.push(Date.now()));
   const source = { url: '', maxBytes: 100, read: asJson(z.object({ temp: z.number() })) };
-  const result = request({ services: testServices({ fetch, ...overrides }) }, source).catch((e) => e.kind);
+  const result = request({ services: testServices({ fetch, ...overrides }) }, source).catch(
+    (e) => e.kind,
+  );
   await vi.runAllTimersAsync();
   return [await result, times];
 }

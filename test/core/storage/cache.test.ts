@@ -24,7 +24,10 @@ async function cachedOnce() {
 
 test('an entry outlives a restart, and is fetched again once past its limit', async () => {
   const { getAfter } = await cachedOnce();
-  expect([await getAfter(29 * MINUTE_MS), await getAfter(30 * MINUTE_MS)]).toEqual(['first', 'second']);
+  expect([await getAfter(29 * MINUTE_MS), await getAfter(30 * MINUTE_MS)]).toEqual([
+    'first',
+    'second',
+  ]);
 });
 
 test('a failure never replaces good data', async () => {
@@ -75,5 +78,7 @@ test.each([
 ])('at %i minutes with %o the banner is %s', (minutes, state, banner) => {
   const entry = { fetchedAt: SAMPLE_NOW, ttlMin: 30 };
   const now = SAMPLE_NOW + minutes * MINUTE_MS;
-  expect(freshnessWarning({ entry, now, zone: 'America/Chicago', isOnline: true, ...state })).toBe(banner);
+  expect(freshnessWarning({ entry, now, zone: 'America/Chicago', isOnline: true, ...state })).toBe(
+    banner,
+  );
 });
