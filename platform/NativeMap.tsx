@@ -14,17 +14,17 @@ import type { MapViewProps, SceneLayer } from '../core/map/scene';
 import { fromPosition, toPosition } from '../core/map/stage';
 
 export default function NativeMap(props: MapViewProps) {
-  const { scene, home, easeMs, onCameraChange, onLongPress, onPress } = props;
+  const { scene, view, easeMs, onCameraChange, onLongPress, onPress } = props;
   const camera = useRef<CameraRef>(null);
-  const [firstView] = useState({ ...home, center: toPosition(home.center) });
+  const [firstView] = useState({ ...view, center: toPosition(view.center) });
   const [hasStyle, setHasStyle] = useState(false);
 
-  const goHome = useEffectEvent(() =>
-    camera.current?.easeTo({ ...home, center: toPosition(home.center), duration: easeMs }),
+  const showView = useEffectEvent(() =>
+    camera.current?.easeTo({ ...view, center: toPosition(view.center), duration: easeMs }),
   );
   useEffect(() => {
-    if (hasStyle) goHome();
-  }, [home, hasStyle]);
+    if (hasStyle) showView();
+  }, [view, hasStyle]);
 
   function reportCamera({ nativeEvent }: NativeSyntheticEvent<ViewStateChangeEvent>) {
     const { center, zoom, bearing, pitch } = nativeEvent;

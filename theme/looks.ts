@@ -22,6 +22,8 @@ const light = {
   floating: '#FBFDFC',
   /** A selection that sits above its track. */
   raised: '#FFFFFF',
+  /** Backs a name on the map, and lets the land show through. */
+  veil: 'rgba(255, 255, 255, 0.72)',
   scrim: 'rgba(8, 18, 20, 0.45)',
 };
 
@@ -45,6 +47,7 @@ const dark: typeof light = {
   pressed: 'rgba(255, 255, 255, 0.1)',
   floating: '#213236',
   raised: '#2E4246',
+  veil: 'rgba(13, 22, 24, 0.66)',
   scrim: 'rgba(0, 0, 0, 0.6)',
 };
 

@@ -1,4 +1,5 @@
 /** The interface icons. Each is imported by its own path: the package's root doubles the bundle. */
+import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
 import { ArrowSquareOutIcon } from 'phosphor-react-native/src/icons/ArrowSquareOut';
 import { ArrowUpIcon } from 'phosphor-react-native/src/icons/ArrowUp';
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
@@ -6,8 +7,11 @@ import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { ChartLineIcon } from 'phosphor-react-native/src/icons/ChartLine';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import { CircleIcon } from 'phosphor-react-native/src/icons/Circle';
 import { CircleHalfIcon } from 'phosphor-react-native/src/icons/CircleHalf';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
+import { CloudIcon } from 'phosphor-react-native/src/icons/Cloud';
 import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { CloudSunIcon } from 'phosphor-react-native/src/icons/CloudSun';
 import { DatabaseIcon } from 'phosphor-react-native/src/icons/Database';
@@ -18,12 +22,17 @@ import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingG
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { MountainsIcon } from 'phosphor-react-native/src/icons/Mountains';
 import { NavigationArrowIcon } from 'phosphor-react-native/src/icons/NavigationArrow';
+import { PauseIcon } from 'phosphor-react-native/src/icons/Pause';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
+import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import { RulerIcon } from 'phosphor-react-native/src/icons/Ruler';
+import { StackIcon } from 'phosphor-react-native/src/icons/Stack';
 import { TextAlignLeftIcon } from 'phosphor-react-native/src/icons/TextAlignLeft';
+import { ThermometerSimpleIcon } from 'phosphor-react-native/src/icons/ThermometerSimple';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
+import { WindIcon } from 'phosphor-react-native/src/icons/Wind';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { View } from 'react-native';
 import { useTheme, type Colors } from '../theme';
@@ -34,6 +43,7 @@ const ICONS = {
   check: CheckIcon,
   clock: ClockIcon,
   close: XIcon,
+  cloud: CloudIcon,
   delete: TrashIcon,
   detail: TextAlignLeftIcon,
   drop: DropIcon,
@@ -42,19 +52,28 @@ const ICONS = {
   forward: CaretRightIcon,
   grip: DotsSixVerticalIcon,
   home: CloudSunIcon,
+  layers: StackIcon,
   locate: NavigationArrowIcon,
   look: CircleHalfIcon,
   map: MountainsIcon,
   nerd: ChartLineIcon,
+  off: CircleIcon,
   offline: WifiSlashIcon,
+  on: CheckCircleIcon,
+  pause: PauseIcon,
   pin: MapPinIcon,
+  play: PlayIcon,
+  radar: DropIcon,
+  reset: ArrowCounterClockwiseIcon,
   search: MagnifyingGlassIcon,
   settings: GearSixIcon,
   sources: DatabaseIcon,
+  temp: ThermometerSimpleIcon,
   unavailable: CloudSlashIcon,
   units: RulerIcon,
   up: ArrowUpIcon,
   warning: WarningIcon,
+  wind: WindIcon,
 };
 
 export type IconName = keyof typeof ICONS;

@@ -67,3 +67,20 @@ export function pick(model: StateModel, camera: Camera, size: Size, finger: Scre
   }
   return view.toStage(finger, 0);
 }
+
+/** The camera slid so that a point of the land shows at `lowestY`, or null if it is above that. */
+export function liftIntoView(
+  model: StateModel,
+  camera: Camera,
+  size: Size,
+  point: StagePoint,
+  lowestY: number,
+): Camera | null {
+  const view = lens(camera, size);
+  const meters = surfaceAt(model, point);
+  const at = view.toScreen(point, meters);
+  if (!at || at.y <= lowestY) return null;
+  const there = view.toStage({ x: at.x, y: lowestY }, meters);
+  const { x, y } = camera.center;
+  return { ...camera, center: { x: x + point.x - there.x, y: y + point.y - there.y } };
+}

@@ -56,9 +56,9 @@ export interface ScreenPoint {
 
 export interface MapViewProps {
   scene: Scene;
-  /** The view starts here, and returns whenever this is a new object. */
-  home: Camera;
-  /** How long that return takes. */
+  /** The map starts here, and goes here whenever this is a new object. */
+  view: Camera;
+  /** How long that move takes. */
   easeMs: number;
   onCameraChange(camera: Camera): void;
   onLongPress(point: ScreenPoint): void;

@@ -12,13 +12,13 @@ import { watchPresses } from './watchPresses';
 setWorkerUrl('/maplibre-gl-worker.mjs');
 
 export default function BrowserMap(props: MapViewProps) {
-  const { scene, home, easeMs, onCameraChange, onLongPress, onPress } = props;
+  const { scene, view, easeMs, onCameraChange, onLongPress, onPress } = props;
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<GlMap | null>(null);
 
-  const homeView = useEffectEvent(() => ({
-    ...home,
-    center: toPosition(home.center),
+  const viewOptions = useEffectEvent(() => ({
+    ...view,
+    center: toPosition(view.center),
     duration: easeMs,
   }));
   const reportCamera = useEffectEvent((moved: GlMap) =>
@@ -40,7 +40,7 @@ export default function BrowserMap(props: MapViewProps) {
       attributionControl: false,
       canvasContextAttributes: { antialias: true },
       ...ZOOM_LIMITS,
-      ...homeView(),
+      ...viewOptions(),
     });
     created.on('load', () => setMap(created));
     created.on('move', () => reportCamera(created));
@@ -53,8 +53,8 @@ export default function BrowserMap(props: MapViewProps) {
   }, [map, scene]);
 
   useEffect(() => {
-    map?.easeTo(homeView());
-  }, [map, home]);
+    map?.easeTo(viewOptions());
+  }, [map, view]);
 
   return <div ref={container} style={{ position: 'absolute', inset: 0 }} />;
 }

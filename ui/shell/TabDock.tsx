@@ -11,6 +11,7 @@ import { Touchable } from '../Touchable';
 
 const TABS: { name: string; title: string; icon: IconName }[] = [
   { name: 'index', title: 'Home', icon: 'home' },
+  { name: 'map', title: 'Map', icon: 'map' },
   { name: 'settings', title: 'Settings', icon: 'settings' },
 ];
 

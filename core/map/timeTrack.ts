@@ -1,0 +1,18 @@
+/** Where the time bar's steps lie, as shares of its length. */
+import { minIndex } from 'd3-array';
+import { scaleLinear } from 'd3-scale';
+import type { TimeStep } from './weather/timeline';
+
+type Steps = readonly Pick<TimeStep, 'offsetMin'>[];
+
+/** On an even scale, the thirteen radar steps would be too close for a finger. */
+export const shareOfTrack = scaleLinear([-60, 60, 360], [0, 0.6, 1]);
+
+export const stepAtShare = (steps: Steps, share: number) =>
+  minIndex(steps, ({ offsetMin }) => Math.abs(shareOfTrack(offsetMin) - share));
+
+/** The length of track that is nearer to a step than to its neighbors. */
+export function stepLength(steps: Steps, index: number): number {
+  const shareAt = (i: number) => shareOfTrack((steps[i] ?? steps[index]!).offsetMin);
+  return (shareAt(index + 1) - shareAt(index - 1)) / 2;
+}

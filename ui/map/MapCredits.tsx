@@ -1,0 +1,69 @@
+/** The credits that must stand on the map itself. Settings has them in full. */
+import { Image, StyleSheet, View } from 'react-native';
+import { terrainProvider } from '../../core/sources/terrain';
+import { useServices } from '../../state/services';
+import { FONT, RADIUS, SPACE, TOUCH_SIZE, useTheme } from '../../theme';
+import { Touchable } from '../Touchable';
+import { SmallLabel } from './SmallLabel';
+
+/** The smaller lakes are OpenStreetMap's, whoever provides the terrain. */
+const OPEN_STREET_MAP = { text: '© OpenStreetMap', url: 'https://www.openstreetmap.org/copyright' };
+
+const CREDITS = {
+  mapbox: [
+    { text: '© Mapbox', url: 'https://www.mapbox.com/about/maps/' },
+    OPEN_STREET_MAP,
+    { text: 'Improve this map', url: 'https://www.mapbox.com/map-feedback/' },
+  ],
+  public: [
+    {
+      text: 'Terrain: Mapzen, USGS',
+      url: 'https://github.com/tilezen/joerd/blob/master/docs/attribution.md',
+    },
+    OPEN_STREET_MAP,
+  ],
+};
+
+export function MapCredits() {
+  const services = useServices();
+  const { colors } = useTheme();
+  const provider = terrainProvider(services);
+  return (
+    <View style={styles.credits}>
+      {provider === 'mapbox' && (
+        <Image alt="Mapbox" source={require('../../assets/mapbox/logo.png')} style={styles.logo} />
+      )}
+      <View style={styles.links}>
+        {CREDITS[provider].map(({ text, url }) => (
+          <Touchable
+            key={url}
+            role="link"
+            onPress={() => services.device.openLink(url)}
+            style={styles.link}
+          >
+            <SmallLabel style={[styles.text, { backgroundColor: colors.page }]}>{text}</SmallLabel>
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  credits: { alignItems: 'center', pointerEvents: 'box-none' },
+  // The links' targets are taller than their text, and the logo takes up that slack.
+  logo: { width: 88, height: 23, marginBottom: -SPACE.xl },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  link: {
+    minHeight: TOUCH_SIZE,
+    paddingBottom: SPACE.xs,
+    justifyContent: 'flex-end',
+    borderRadius: RADIUS.field,
+  },
+  text: {
+    fontFamily: FONT.regular,
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADIUS.field,
+    overflow: 'hidden',
+  },
+});
