@@ -84,6 +84,7 @@ export class UserData<T> {
 
   private async write() {
     const text = JSON.stringify({ version: this.spec.version, data: this.value.get() });
-    for (const key of this.keys) await this.store.setItem(key, text);
+    // The copy goes first, so that it is whole before the one that is read first is touched.
+    for (const key of [...this.keys].reverse()) await this.store.setItem(key, text);
   }
 }
