@@ -1,5 +1,5 @@
 /** What the plain forecast fetches for a place, and how long each part stays fresh. */
-import { placeKey, type PlacePoint } from '../places/place';
+import { placeKey, type Place, type PlacePoint } from '../places/place';
 import { fetchForecast } from '../sources/nws/forecast';
 import { fetchObservation, fetchStations } from '../sources/nws/observations';
 import { lookUpPoint } from '../sources/nws/points';
@@ -51,10 +51,19 @@ async function loadPeriods(
   throw new SourceError('shape', 'The forecast has no period still to come');
 }
 
-export const forecastResource = (place: PlacePoint): Resource<Forecast> => ({
+export const forecastResource = (place: Place): Resource<Forecast> => ({
   key: `forecast/${placeKey(place)}`,
   ttlMin: FORECAST_TTL_MIN,
-  load: (context) => loadPeriods(context, place, 'forecastUrl'),
+  async load(context) {
+    const { services } = context;
+    const body = await loadPeriods(context, place, 'forecastUrl');
+    const fetchedAt = services.now();
+    // The forecast neither waits for the scorecard nor fails with it: the next fetch tries again.
+    import('../scorecard/feed')
+      .then(({ saveForecast }) => saveForecast(services, place, { body, fetchedAt }))
+      .catch(() => undefined);
+    return body;
+  },
 });
 
 export const hourlyResource = (place: PlacePoint): Resource<Forecast> => ({
@@ -63,17 +72,11 @@ export const hourlyResource = (place: PlacePoint): Resource<Forecast> => ({
   load: (context) => loadPeriods(context, place, 'hourlyUrl'),
 });
 
-const nearbyStationsResource = (place: PlacePoint): Resource<NearbyStation[]> => ({
+export const nearbyStationsResource = (place: PlacePoint): Resource<NearbyStation[]> => ({
   key: `nearbyStations/${placeKey(place)}`,
   ttlMin: ADDRESS_TTL_MIN,
-  async load(context) {
-    const stations = await withPointMeta(context, place, ({ stationsUrl }) =>
-      fetchStations(context, stationsUrl, place),
-    );
-    return stations
-      .filter(({ miles }) => miles <= FARTHEST_STATION_MILES)
-      .slice(0, STATIONS_TO_TRY);
-  },
+  load: (context) =>
+    withPointMeta(context, place, ({ stationsUrl }) => fetchStations(context, stationsUrl, place)),
 });
 
 const hasMainReadings = ({ temp, decoded }: Observation) =>
@@ -84,9 +87,10 @@ export const observationsResource = (place: PlacePoint): Resource<Observation[]>
   ttlMin: OBSERVATIONS_TTL_MIN,
   async load(context) {
     const { body: stations } = await context.cache.get(nearbyStationsResource(place));
+    const near = stations.filter(({ miles }) => miles <= FARTHEST_STATION_MILES);
     const reports: Observation[] = [];
     let failure: unknown;
-    for (const { id } of stations) {
+    for (const { id } of near.slice(0, STATIONS_TO_TRY)) {
       try {
         const report = await fetchObservation(context, id);
         if (!isRecent(report, context.services.now())) continue;

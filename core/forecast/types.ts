@@ -53,6 +53,9 @@ export interface Forecast {
 
 export interface NearbyStation {
   id: string;
+  name: string;
+  /** Null where the list gives no county. */
+  stateCode: StateCode | null;
   miles: number;
 }
 

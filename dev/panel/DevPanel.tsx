@@ -6,6 +6,7 @@ import { changeOptions, isLive, options, setLive } from '../options';
 import { SAMPLE_SOURCES, SOURCE_IDS } from '../sources/catalog';
 import type { Fault } from '../sources/sampleFetch';
 import { SCENARIOS, type ScenarioId } from '../world/scenarios';
+import { eraseScorecard, fillPastWeek } from './scorecard';
 import './preview.css';
 
 const FAULT_LABELS = [
@@ -46,7 +47,11 @@ function DevPanel() {
         </fieldset>
         <fieldset>
           <legend>Phone</legend>
-          <Switch label="Live weather" isOn={isLive} onChange={setLive} />
+          <Switch
+            label="Live weather"
+            isOn={isLive}
+            onChange={(on) => eraseScorecard().then(() => setLive(on))}
+          />
           <Switch
             label="Airplane mode"
             isOn={isOffline}
@@ -81,6 +86,9 @@ function DevPanel() {
             </label>
           ))}
         </fieldset>
+        <button disabled={isLive || isOffline} onClick={fillPastWeek}>
+          Fill in the scorecard’s past week
+        </button>
         <button onClick={eraseEverything}>Reset to a fresh install</button>
       </div>
     </>

@@ -23,6 +23,11 @@ export const SAMPLE_SOURCES = {
     urls: /^https:\/\/api\.weather\.gov\/gridpoints\/.*\/hourly$/,
     load: async () => (await import('./nws/forecast')).answerHourly,
   },
+  grid: {
+    label: 'Forecast grid (charts)',
+    urls: /^https:\/\/api\.weather\.gov\/gridpoints\/\w+\/\d+,\d+$/,
+    load: async () => (await import('./nws/grid')).answerGrid,
+  },
   stations: {
     label: 'Station list',
     urls: /^https:\/\/api\.weather\.gov\/gridpoints\/.*\/stations$/,
@@ -52,6 +57,16 @@ export const SAMPLE_SOURCES = {
     label: 'Map temperature, clouds and wind',
     urls: /^https:\/\/(graphical|digital)\.weather\.gov\//,
     load: async () => (await import('./map/ndfd')).answerGriddedForecast,
+  },
+  observedDays: {
+    label: 'Observed days (scorecard)',
+    urls: /^https:\/\/mesonet\.agron\.iastate\.edu\/api\/1\/daily\.json/,
+    load: async () => (await import('./mesonet')).answerDailySummaries,
+  },
+  uv: {
+    label: 'UV index',
+    urls: /^https:\/\/data\.epa\.gov\//,
+    load: async () => (await import('./epa')).answerUv,
   },
 } satisfies Record<string, SampleSource>;
 

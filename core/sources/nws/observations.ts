@@ -8,6 +8,7 @@ import {
   measurement,
   NWS_API,
   requestNws,
+  stateOfCounty,
   TO_DEGREES,
   TO_FAHRENHEIT,
   TO_INHG,
@@ -20,7 +21,11 @@ const stationsSchema = z.object({
   features: z.array(
     z.object({
       geometry: z.object({ coordinates: z.tuple([z.number(), z.number()]) }),
-      properties: z.object({ stationIdentifier: z.string() }),
+      properties: z.object({
+        stationIdentifier: z.string(),
+        name: z.nullish(z.string()),
+        county: z.nullish(z.string()),
+      }),
     }),
   ),
 });
@@ -54,7 +59,9 @@ export async function fetchStations(
   return features
     .map(({ geometry, properties }) => {
       const [lon, lat] = geometry.coordinates;
-      return { id: properties.stationIdentifier, miles: milesBetween(from, { lat, lon }) };
+      const { stationIdentifier: id, name, county } = properties;
+      const miles = milesBetween(from, { lat, lon });
+      return { id, name: name ?? id, stateCode: stateOfCounty(county), miles };
     })
     .sort((a, b) => a.miles - b.miles);
 }

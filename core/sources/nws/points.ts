@@ -3,10 +3,9 @@ import * as z from 'zod/mini';
 import type { PointLookup } from '../../forecast/types';
 import { pointKey } from '../../geo';
 import type { PlacePoint } from '../../places/place';
-import { isStateCode } from '../../places/states';
 import type { LoadContext } from '../../storage/cache';
 import { isKnownZone } from '../../time';
-import { NWS_API, requestNws } from './wire';
+import { NWS_API, requestNws, stateOfCounty } from './wire';
 
 /** These links are followed, so none may lead to another host. */
 const link = z.string().check(z.startsWith(`${NWS_API}/`));
@@ -36,9 +35,8 @@ const pointSchema = z.object({
 export async function lookUpPoint(context: LoadContext, place: PlacePoint): Promise<PointLookup> {
   const url = `${NWS_API}/points/${pointKey(place)}`;
   const { properties: point } = await requestNws(context, url, pointSchema);
-  // The nearby town that the reply names may be across a border, but a county's id opens with its state.
-  const state = point.county?.split('/').pop()?.slice(0, 2) ?? '';
-  const found = { timeZone: point.timeZone, stateCode: isStateCode(state) ? state : null };
+  // The nearby town that the reply names may be across a border, so the county gives the state.
+  const found = { timeZone: point.timeZone, stateCode: stateOfCounty(point.county) };
   if (point.forecast === null) return { ...found, meta: null };
   const meta = {
     placeId: place.id,

@@ -1,5 +1,6 @@
 /** What every reply of the National Weather Service shares. */
 import * as z from 'zod/mini';
+import { isStateCode } from '../../places/states';
 import { HPA_PER_INHG, KM_PER_MILE, METERS_PER_FOOT, toFahrenheit } from '../../quantities';
 import { asJson, request, type RequestContext } from '../request';
 
@@ -10,6 +11,12 @@ export const requestNws = <T>(context: RequestContext, url: string, schema: z.Zo
   request(context, { url, accept: 'application/geo+json', read: asJson(schema) });
 
 export const instant = z.pipe(z.pipe(z.string(), z.transform(Date.parse)), z.number());
+
+/** A county's link ends in its id, which opens with its state: ".../NYC061". */
+export function stateOfCounty(link: string | null | undefined) {
+  const state = link?.split('/').pop()?.slice(0, 2) ?? '';
+  return isStateCode(state) ? state : null;
+}
 
 /** The units that a kind of measurement may come in, each with its conversion to ours. */
 export type Conversions = Partial<Record<string, (value: number) => number>>;

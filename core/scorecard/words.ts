@@ -1,0 +1,47 @@
+/** The scorecard's figures as they are shown and spoken. */
+import { DASH, formatValue, type QuantityId, type Units } from '../quantities';
+import { formatDate } from '../time';
+import type { ScoreRow, ScoreTable } from './score';
+import type { Scored, ScoreStation } from './types';
+
+/** An error in degrees is a difference, which converts without the 32° offset. */
+export const SCORED_QUANTITIES: Record<Scored, { value: QuantityId; error: QuantityId }> = {
+  high: { value: 'high', error: 'tempDifference' },
+  low: { value: 'low', error: 'tempDifference' },
+  precip: { value: 'qpf', error: 'qpf' },
+};
+
+const countDays = (count: number) => `${count} ${count === 1 ? 'day' : 'days'}`;
+
+export function rowWords(row: ScoreRow, scored: Scored, units: Units) {
+  const quantity = SCORED_QUANTITIES[scored];
+  // Whole degrees Celsius are too coarse for a row to add up: 22° against 22° could be 1° off.
+  const decimals = units === 'metric' ? 1 : undefined;
+  const figures = {
+    forecast: formatValue(quantity.value, row.forecast, units, { decimals }),
+    observed: row.isTrace
+      ? 'Trace'
+      : formatValue(quantity.value, row.observed, units, { decimals }),
+    error: formatValue(quantity.error, row.error, units, { decimals, signed: true }),
+  };
+  const lead = row.daysAhead === null ? 'None saved' : `${countDays(row.daysAhead)} ahead`;
+  const said = (figure: string) => (figure === DASH ? 'missing' : figure);
+  const spoken = [
+    formatDate(row.date, 'dddd, MMMM D'),
+    row.forecast === null ? 'no forecast saved' : `forecast ${figures.forecast}, made ${lead}`,
+    `observed ${said(figures.observed)}`,
+    ...(row.error === null ? [] : [`error ${figures.error}`]),
+  ].join(', ');
+  return { date: formatDate(row.date, 'ddd, MMM D'), lead, ...figures, spoken };
+}
+
+export function meanWords({ scored, meanAbsoluteError, daysCounted }: ScoreTable, units: Units) {
+  const decimals = scored === 'precip' ? undefined : 1;
+  return {
+    figure: formatValue(SCORED_QUANTITIES[scored].error, meanAbsoluteError, units, { decimals }),
+    basis: daysCounted === 0 ? 'No days yet' : `Over ${countDays(daysCounted)}`,
+  };
+}
+
+export const stationWords = ({ id, name, miles }: ScoreStation, units: Units) =>
+  `Observed at ${name} (${id}), ${formatValue('distance', miles, units, { decimals: miles < 1 ? 1 : 0 })} away`;

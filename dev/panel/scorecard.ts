@@ -1,0 +1,26 @@
+/** The scorecard takes a week to fill, so the preview can live through one in a moment. */
+import { activePlace, placesOf } from '../../core/places/savedPlaces';
+import { feedScorecard } from '../../core/scorecard/feed';
+import { scoreSheetsOf } from '../../core/scorecard/sheets';
+import { settingsOf } from '../../core/settings';
+import { DAY_MS } from '../../core/time';
+import { previewServices } from '../services';
+import { sampleFetch } from '../sources/sampleFetch';
+
+/** Runs what the background task runs for the active place, once on each of the last eight days. */
+export async function fillPastWeek(): Promise<void> {
+  let daysAgo = 8;
+  const now = () => Date.now() - daysAgo * DAY_MS;
+  const present = previewServices();
+  const past = { ...present, now, fetch: sampleFetch({ now, scenario: 'fair' }) };
+  const { activePlaceId } = await settingsOf(past).load();
+  const place = activePlace(await placesOf(past).load(), activePlaceId);
+  if (!place) return;
+  for (; daysAgo > 0; daysAgo--) await feedScorecard(past, place);
+  // Leaves today's forecast in the cache, in place of yesterday's.
+  await feedScorecard(present, place);
+  location.reload();
+}
+
+/** A sample forecast must never be scored against live weather, nor a live one against sample. */
+export const eraseScorecard = () => scoreSheetsOf(previewServices()).update(() => []);
