@@ -38,6 +38,26 @@ export const SAMPLE_SOURCES = {
     urls: /^https:\/\/api\.weather\.gov\/stations\//,
     load: async () => (await import('./nws/observations')).answerObservation,
   },
+  discussion: {
+    label: 'Forecaster notes',
+    urls: /^https:\/\/api\.weather\.gov\/products\//,
+    load: async () => (await import('./nws/discussion')).answerDiscussion,
+  },
+  airports: {
+    label: 'Airport list',
+    urls: /^https:\/\/aviationweather\.gov\/api\/data\/stationinfo\?/,
+    load: async () => (await import('./awc/answers')).answerAirports,
+  },
+  metar: {
+    label: 'METARs',
+    urls: /^https:\/\/aviationweather\.gov\/api\/data\/metar\?/,
+    load: async () => (await import('./awc/answers')).answerMetars,
+  },
+  taf: {
+    label: 'TAFs',
+    urls: /^https:\/\/aviationweather\.gov\/api\/data\/taf\?/,
+    load: async () => (await import('./awc/answers')).answerTafs,
+  },
   terrain: {
     label: 'Terrain',
     urls: /^https:\/\/s3\.amazonaws\.com\/elevation-tiles-prod\//,

@@ -20,12 +20,13 @@ const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 export const allTowns = async () => (await Promise.all(STATE_CODES.map(loadTowns))).flat();
 
-function freeId(town: Town, taken: Map<string, Airport>): string {
+/** The last three letters are unique by themselves, since they also name a forecast office. */
+function freeId(town: Town, taken: Set<string>): string {
   const [initial, ...letters] = plainWords(town.name).join('').toUpperCase() + ALPHABET;
   for (const [index, second] of letters.entries()) {
     for (const third of letters.slice(index + 1).join('') + ALPHABET) {
       const id = `${FIRST_LETTERS[town.stateCode] ?? 'K'}${initial}${second}${third}`;
-      if (!taken.has(id)) return id;
+      if (!taken.has(id.slice(1))) return id;
     }
   }
   throw new Error(`No airport id is left for ${town.name}`);
@@ -34,11 +35,13 @@ function freeId(town: Town, taken: Map<string, Airport>): string {
 async function placeAirports() {
   const byId = new Map<string, Airport>();
   const cells = new Set<string>();
+  const offices = new Set<string>();
   for (const town of sort(await allTowns(), (town) => -town.population)) {
     const cell = `${Math.floor(town.lat * 2)} ${Math.floor(town.lon * 2)}`;
     if (cells.has(cell)) continue;
     cells.add(cell);
-    const id = freeId(town, byId);
+    const id = freeId(town, offices);
+    offices.add(id.slice(1));
     const name = `${town.name} ${town.population > 50_000 ? 'Regional' : 'Municipal'} Airport`;
     byId.set(id, { id, name, town, lat: town.lat + 0.03, lon: town.lon + 0.03 });
   }
