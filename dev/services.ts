@@ -5,10 +5,16 @@ import { version } from '../package.json';
 import { dropCacheOfOtherWorlds, files, store } from './device/browserStorage';
 import { sampleGeocoder, sampleLocator } from './device/sampleLocation';
 import { changeOptions, isLive, options } from './options';
-import { sampleFetch } from './sources/sampleFetch';
 
 const now = () => Date.now();
 const liveFetch: Fetch = (url, init) => fetch(url, init);
+
+/** The sample world is large, so it loads with the first request and not with the page. */
+const standInFetch: Fetch = async (url, init) => {
+  const { sampleFetch } = await import('./sources/sampleFetch');
+  const { scenario, faults } = options.get();
+  return sampleFetch({ now, scenario, faultOf: (source) => faults[source] })(url, init);
+};
 
 const connectivity: Connectivity = {
   isOnline: () => !options.get().isOffline && (navigator.onLine || !isLive),
@@ -25,12 +31,9 @@ const connectivity: Connectivity = {
 };
 
 export function previewServices(): Services {
-  const { scenario } = options.get();
-  dropCacheOfOtherWorlds(isLive ? 'live' : scenario);
+  dropCacheOfOtherWorlds(isLive ? 'live' : options.get().scenario);
   return {
-    fetch: isLive
-      ? liveFetch
-      : sampleFetch({ now, scenario, faultOf: (source) => options.get().faults[source] }),
+    fetch: isLive ? liveFetch : standInFetch,
     now,
     connectivity,
     store,

@@ -2,6 +2,10 @@
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
+interface IndexedSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 const NOT_APP_SOURCE = /^\/?(dev|test|scripts)\//;
 
 for (const platform of ['ios', 'android']) {
@@ -10,7 +14,8 @@ for (const platform of ['ios', 'android']) {
     folder,
     readdirSync(folder).find((name) => name.endsWith('.js'))!,
   );
-  const { sources } = JSON.parse(readFileSync(`${bundle}.map`, 'utf8')) as { sources: string[] };
+  const { sections } = JSON.parse(readFileSync(`${bundle}.map`, 'utf8')) as IndexedSourceMap;
+  const sources = sections.flatMap(({ map }) => map.sources);
   if (!sources.includes('/start.tsx')) throw new Error('The source map names files in a new way');
 
   const strays = sources.filter((source) => NOT_APP_SOURCE.test(source));

@@ -2,8 +2,10 @@
 import type { Fetch } from '../../core/services';
 import { pause } from '../../core/slices';
 import type { ScenarioId } from '../world/scenarios';
-import { SAMPLE_SOURCES, sourceOf, type SourceId } from './catalog';
+import { createWorld } from '../world/weather';
+import { sourceOf, type SourceId } from './catalog';
 import { reply } from './reply';
+import { STAND_INS } from './standIns';
 
 export type Fault = '500' | '404' | 'slow';
 
@@ -22,10 +24,6 @@ export function sampleFetch({ now, scenario, faultOf }: SampleOptions): Fetch {
     const fault = faultOf?.(source);
     if (fault === 'slow') await pause(SLOW_REPLY_MS, signal);
     else if (fault) return reply({ title: 'Simulated failure' }, Number(fault));
-    const [answer, { createWorld }] = await Promise.all([
-      SAMPLE_SOURCES[source].load(),
-      import('../world/weather'),
-    ]);
-    return answer({ url: new URL(url), body }, createWorld(scenario, now()));
+    return STAND_INS[source]({ url: new URL(url), body }, createWorld(scenario, now()));
   };
 }
