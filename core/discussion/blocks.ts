@@ -12,7 +12,7 @@ const FULL_LINE_COLUMNS = 60;
 
 /** "...New AVIATION..." or "Outlook...", alone on its line. */
 const SUBHEADING = /^\.{3}([^.].*?)\.{3}$|^([A-Z][^.]{0,40})\.{3}$/;
-const ITEM = /^([-*•]|\d\.|\(?\d\d?\.?\))\s+(.+)$/;
+const ITEM = /^([-*•]|\d\.|\(?\d\d?\.?\))(?: |(?=[A-Z]))(.+)$/;
 /** "NJ...Wind Advisory" or "Friday: VFR" */
 const LABELED = /^[A-Z][\w /&-]{0,30}(\.{3}|: )/;
 
@@ -46,7 +46,8 @@ function proseBlocks(lines: string[]): Block[] {
     const subheading = isMidSentence ? null : SUBHEADING.exec(line);
     const item = isMidSentence ? null : ITEM.exec(line);
     if (subheading) blocks.push({ kind: 'subheading', text: subheading[1] ?? subheading[2]! });
-    else if (item) blocks.push({ kind: 'item', marker: item[1]!, text: item[2]! });
+    else if (item)
+      blocks.push({ kind: 'item', marker: item[1]!.replace(/[-*]/, '•'), text: item[2]! });
     else if (open) open.text += (isWrapped ? gapBetween(above, line) : '\n') + line;
     else blocks.push({ kind: 'paragraph', text: line });
   });

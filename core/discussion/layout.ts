@@ -21,7 +21,7 @@ export interface DiscussionLayout {
 const TIME_LINE = /^\d{3,4} [AP]M \w+ \w{3} \w{3} +\d\d? \d{4}$/i;
 const SECTION_END = /^\s*(&&|\$\$)$/;
 /** ".NAME...", which text may follow on the same line. */
-const HEADING = /^\s?\.([A-Za-z].*?)\.{3,}(.*)$/;
+const HEADING = /^\s?\.((?:[A-Za-z]|\d\dZ).*?)\.{3,}(.*)$/;
 const TITLE_AND_PERIOD = /^(.+?) +(?:\/(.+)\/|\((.+)\))$/;
 
 function sectionTitled(heading: string): Section {
@@ -51,7 +51,8 @@ function sectionsOf(lines: string[]): Section[] {
     }
     const section = sections.at(-1)!;
     append(section.blocks, blocksOf(pending));
-    pending = rest ? [rest] : [];
+    // Text after a heading keeps its column, which tells whether the margin broke the line.
+    pending = rest ? [rest.padStart(line.length)] : [];
     if (isEnd) sections.push(untitled());
     else if (heading && section.title) section.blocks.push({ kind: 'subheading', text: heading });
     else if (heading) sections.push(sectionTitled(heading.trim()));

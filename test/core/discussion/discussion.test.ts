@@ -24,7 +24,7 @@ function shownText(text) {
   return [masthead, body].flat(Infinity).join(' ');
 }
 
-const wordsOf = (text) => text.match(/[^\s.&$/()-]+/g);
+const wordsOf = (text) => text.match(/[^\s.&$/()*•-]+/g);
 
 test('lines that the margin broke are joined, and ones that the writer broke are not', () => {
   expect(
@@ -46,11 +46,18 @@ test('lines that the margin broke are joined, and ones that the writer broke are
 test('list items keep their markers, and a wrapped figure is not taken for one', () => {
   const sentence = 'The coldest valleys should bottom out before sunrise at around';
   expect(
-    blocksIn('- Frost is likely', '  by dawn.', '2) Milder later.', '', sentence, '5. Brr.'),
+    blocksIn('-Frost is likely', '  by dawn.', '2) Milder later.', '', sentence, '5. Brr.'),
   ).toEqual([
-    { kind: 'item', marker: '-', text: 'Frost is likely by dawn.' },
+    { kind: 'item', marker: '•', text: 'Frost is likely by dawn.' },
     { kind: 'item', marker: '2)', text: 'Milder later.' },
     { kind: 'paragraph', text: `${sentence} 5. Brr.` },
+  ]);
+});
+
+test('a paragraph that starts beside its heading reflows too', () => {
+  const opening = 'A weak front stalls along the coast until late on';
+  expect(blocksIn(`.SYNOPSIS...${opening}`, 'Sunday.')).toEqual([
+    { kind: 'paragraph', text: `${opening} Sunday.` },
   ]);
 });
 
