@@ -27,21 +27,16 @@ const OPENING_RULES = [
   ),
 ];
 
-function changeWords(chance: string, change: string): string {
-  if (chance) return `${chance}% chance${change && ' at times'}`;
-  return change === 'TEMPO' ? 'At times' : 'Changing gradually';
+function spanTitle(chance: string, change: string): string | null {
+  if (chance) return `${chance}% chance${change && ' at times'},`;
+  return { TEMPO: 'At times,', BECMG: 'Changing gradually,' }[change] ?? null;
 }
 
 const PERIOD_RULES = [
   rule(FROM, (context, time) => phrase('a new period starts', dayAndTime(context, time))),
-  rule(SPANNED, (context, chance, change, from, to) =>
-    phrase(
-      changeWords(chance, change),
-      'from',
-      timeSpan(context, from, to),
-      change === 'BECMG' ? 'and then holding' : '',
-    ),
-  ),
+  rule(/PROB(\d\d)/, (_, chance) => `a ${chance}% chance of what follows`),
+  fixed({ TEMPO: 'in spells of under an hour', BECMG: 'sets in gradually, then holds' }),
+  rule(/(\d{4})\/(\d{4})/, timeSpan),
   ...FORECAST_RULES,
 ];
 
@@ -67,7 +62,7 @@ export function decodeTaf(report: CodedReport, reader: Reader): DecodedPart[] {
 
   function titleOf(period: string, index: number): string | null {
     const [spanned, chance = '', change = '', from = '', to = ''] = SPANNED.exec(period) ?? [];
-    if (spanned) return phrase(`${changeWords(chance, change)},`, timeSpan(context, from, to));
+    if (spanned) return phrase(spanTitle(chance, change), timeSpan(context, from, to));
     const start = FROM.exec(period)?.[1] ?? (index === 0 ? validFrom : '');
     const next = periods.slice(index + 1).find((later) => !INTERRUPTION.test(later));
     const end = next ? (FROM.exec(next)?.[1] ?? SPANNED.exec(next)?.[3] ?? '') : validTo;

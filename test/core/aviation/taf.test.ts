@@ -23,11 +23,11 @@ test('each period is titled with its hours, and a passing one does not end the p
   expect(outline(decode(raw))).toEqual([
     [null, ['TAF', 'KSPI', '071120Z', '0712/0812']],
     ['Thu 7 am to 1:30 pm', ['SKC']],
-    ['At times, Thu 8 am to 10 am', ['TEMPO 0713/0715', 'BR']],
+    ['At times, Thu 8 am to 10 am', ['TEMPO', '0713/0715', 'BR']],
     ['Thu 1:30 pm to Fri 1 am', ['FM071830', 'VCSH']],
-    ['30% chance, Thu 5 pm to 7 pm', ['PROB30 0722/0724', 'TSRA']],
-    ['Changing gradually, Fri 1 am to 2 am', ['BECMG 0806/0807', 'NSW']],
-    ['40% chance at times, Fri 4 am to 6 am', ['PROB40 TEMPO 0809/0811', 'FG']],
+    ['30% chance, Thu 5 pm to 7 pm', ['PROB30', '0722/0724', 'TSRA']],
+    ['Changing gradually, Fri 1 am to 2 am', ['BECMG', '0806/0807', 'NSW']],
+    ['40% chance at times, Fri 4 am to 6 am', ['PROB40', 'TEMPO', '0809/0811', 'FG']],
     ['Remarks', ['AMD NOT SKED']],
   ]);
 });
