@@ -1,5 +1,10 @@
+import { register } from 'node:module';
+import { pathToFileURL } from 'node:url';
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './test/support/chromium';
+
+// Flows in live mode answer from the sample world, which reads the bundled towns.
+register('./test/support/jsonImports.mjs', pathToFileURL(__filename));
 
 const port = Number(process.env.PREVIEW_PORT ?? 8099);
 
