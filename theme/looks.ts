@@ -82,3 +82,13 @@ export const SKY_PAINT = {
   snow: '#8DB8F2',
   lightning: '#F5A623',
 } as const;
+
+/** The hill on the first screen, from its foot up. */
+export const HILL_TERRACES = [
+  { top: '#6FB07F', wall: '#3F7D5C' },
+  { top: '#93C285', wall: '#5E9463' },
+  { top: '#C2D08F', wall: '#8CA069' },
+  { top: '#E0CB98', wall: '#B09A6C' },
+  { top: '#D3B192', wall: '#A28168' },
+  { top: '#FFFFFF', wall: '#C9D3DA' },
+] as const;

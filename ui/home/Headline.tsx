@@ -80,7 +80,7 @@ function Summary({ outlook: { current, days } }: { outlook: Outlook }) {
 }
 
 const styles = StyleSheet.create({
-  bare: { flexGrow: 1, justifyContent: 'space-between', paddingVertical: SPACE.xxl },
+  bare: { flexGrow: 1, justifyContent: 'center', gap: SPACE.xxl },
   now: {
     flexDirection: 'row',
     flexWrap: 'wrap',

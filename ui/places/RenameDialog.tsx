@@ -31,6 +31,7 @@ export function RenameDialog({ place, onClose }: { place: Place; onClose(): void
         dismissableBackButton
         onDismiss={onClose}
         style={styles.aboveKeyboard}
+        contentContainerStyle={styles.surface}
       >
         <Card title="Rename place" icon="edit">
           <TextInput
@@ -64,6 +65,7 @@ export function RenameDialog({ place, onClose }: { place: Place; onClose(): void
 
 const styles = StyleSheet.create({
   aboveKeyboard: { justifyContent: 'flex-start', padding: SPACE.lg, paddingTop: 2 * SPACE.xxl },
+  surface: { borderRadius: RADIUS.card },
   outline: { borderRadius: RADIUS.field },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACE.sm },
 });

@@ -10,8 +10,8 @@ import { useClearance } from '../clearance';
 import { Icon } from '../Icon';
 import { LocateNotice } from '../places/LocateNotice';
 import { SkyPanel } from '../SkyPanel';
-import { SkyPicture } from '../SkyPicture';
 import { Text } from '../Text';
+import { Landscape } from './Landscape';
 
 export function WelcomeScreen() {
   const { top, bottom } = useClearance();
@@ -35,9 +35,7 @@ export function WelcomeScreen() {
       contentContainerStyle={[styles.page, { paddingBottom: bottom + SPACE.xs }]}
     >
       <SkyPanel sky="clear" isNight={false} style={styles.panel}>
-        <View style={styles.picture}>
-          <SkyPicture sky="partlyCloudy" isNight={false} size={124} isOnSky />
-        </View>
+        <Landscape />
         <Text variant="poster" role="heading" color={ON_SKY.text}>
           Plainair
         </Text>
@@ -67,7 +65,6 @@ export function WelcomeScreen() {
 const styles = StyleSheet.create({
   page: { flexGrow: 1, paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm, gap: SPACE.sm },
   panel: { flexGrow: 1, gap: SPACE.xs },
-  picture: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   notice: { flexDirection: 'row', gap: SPACE.md, padding: SPACE.sm },
   noticeText: { flex: 1 },
 });
