@@ -1,8 +1,9 @@
 /** Builds temperature, cloud or wind for all of a forecast's hours, once its layer is on. */
 import type { Feature } from 'geojson';
 import type { Look } from '../../quantities';
-import { runInTurn, type SlicedWork } from '../../slices';
+import { runSliced, type SlicedWork } from '../../slices';
 import type { CacheEntry, Resource } from '../../storage/cache';
+import { inTurn } from '../../storage/inTurn';
 import { resample } from '../raster';
 import { sceneSource, type ScenePart, type SceneSource } from '../scene';
 import type { StateModel } from '../stateModel';
@@ -15,6 +16,12 @@ import { drawTemperature, temperaturePart, type TemperatureSpan } from './temper
 import { drawWind, windPart } from './wind';
 
 const NO_DATA_OPACITY = 0.7;
+
+const nextBuild = inTurn();
+
+/** These take up to a second each, so they queue apart and the newest rain never waits for them. */
+const build = <T>(work: SlicedWork<T>, signal?: AbortSignal) =>
+  nextBuild(() => runSliced(work, signal));
 
 export interface DrawnLayer {
   forecast: StateForecast;
@@ -32,14 +39,14 @@ export const drawnLayer = (
   transient: true,
   async load({ signal }) {
     if (layer === 'temp') {
-      const { source, span } = await runInTurn(drawTemperature(model, forecast), signal);
+      const { source, span } = await build(drawTemperature(model, forecast), signal);
       return { forecast, span, partsAt: (hour, style) => [temperaturePart(source, hour, style)] };
     }
     const gaps = await uncoveredLand(model, layer, forecast);
     const partAt =
       layer === 'cloud'
-        ? cloudPart.bind(null, await runInTurn(drawClouds(model, forecast), signal))
-        : windPart.bind(null, await runInTurn(drawWind(model, forecast), signal));
+        ? cloudPart.bind(null, await build(drawClouds(model, forecast), signal))
+        : windPart.bind(null, await build(drawWind(model, forecast), signal));
     return {
       forecast,
       partsAt: (hour, style) => [grayedOut(gaps, style.look), partAt(hour, style)],
@@ -53,7 +60,7 @@ async function uncoveredLand(model: StateModel, layer: ForecastLayer, forecast: 
     forecast.hours.some((hour) => hour[layer][i] !== null) ? 1 : null,
   );
   if (!covered.includes(null) || !covered.includes(1)) return [];
-  const slabs = await runInTurn(drapeGaps(model, await canopyOf(model), forecast, covered));
+  const slabs = await build(drapeGaps(model, await canopyOf(model), forecast, covered));
   return [sceneSource(`${layer}-gaps`, slabs)];
 }
 
