@@ -13,7 +13,7 @@ const FINEST_DEGREES = 0.01;
 const MILES_PER_DEGREE = 69.1;
 
 /** The radar mosaics and how far each reaches. */
-export const RADAR_REGIONS = {
+const RADAR_REGIONS = {
   conus: { west: -130, south: 20, east: -60, north: 55 },
   alaska: { west: -176, south: 50, east: -126, north: 72 },
   hawaii: { west: -164, south: 15, east: -151, north: 26 },

@@ -19,7 +19,7 @@ export interface Period {
   end: number;
 }
 
-export interface TimedValue {
+interface TimedValue {
   time: number;
   value: number;
 }

@@ -14,7 +14,7 @@ import { UNIT_METERS } from '../stage';
 import { terraceTop, type StateModel } from '../stateModel';
 
 /** Every tier costs a pass over each frame, so mountain states trade some detail for speed. */
-const CELLS = { fine: 160, coarse: 124 };
+const CELLS = { fine: 150, coarse: 124 };
 const MOST_FINE_TIERS = 3;
 const TALLEST_TIER = 4.05 * UNIT_METERS;
 /** Each tier overhangs the one below, so that the steepest tilt finds no bare land between them. */

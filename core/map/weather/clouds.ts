@@ -38,8 +38,10 @@ const ALTITUDE = 2.5 * UNIT_METERS;
 const DECK_GAP = 1.1 * UNIT_METERS;
 /** The gap and radius are in stage units, and the others are shares of the largest puff. */
 const PUFF = { gap: 17, radius: 18, smallest: 0.65, rim: 0.25 };
+/** In percent. A little of a dome's own slope keeps the outer edge smooth, where the rank is flat. */
+const ONSET_SPREAD = { byRank: 92, byHeight: 12 };
 
-export interface DrawnClouds {
+interface DrawnClouds {
   source: SceneSource;
   hours: number;
 }
@@ -72,12 +74,13 @@ function* onsets(model: StateModel, grid: Grid): SlicedWork<Float32Array> {
   const land = range(cover.length).filter((i) => cover[i]! > 0.1);
   const form = yield* puffs(model, grid, land);
   const ranked = Float32Array.from(land, (i) => form[i]!).sort();
-  yield;
-  return form.map((dome) => {
+  for (let i = 0; i < form.length; i++) {
+    if (i % grid.cols === 0) yield;
+    const dome = form[i]!;
     const rank = dome < PUFF.rim ? 0 : bisectLeft(ranked, dome) / land.length;
-    // A little of the dome's own slope keeps the outer edge smooth, where the rank is flat.
-    return 100 - 92 * rank - 12 * (dome - PUFF.rim);
-  });
+    form[i] = 100 - ONSET_SPREAD.byRank * rank - ONSET_SPREAD.byHeight * (dome - PUFF.rim);
+  }
+  return form;
 }
 
 export function* drawClouds(model: StateModel, forecast: StateForecast): SlicedWork<DrawnClouds> {

@@ -9,7 +9,7 @@ import type { Moment } from './timeline';
 
 const CALM_MPH = 1;
 
-export interface SpotSources {
+interface SpotSources {
   forecast: StateForecast | null;
   /** Inches an hour, or null where nothing is known. */
   rainRate: number | null;

@@ -37,7 +37,7 @@ const RUN_MS = 2200;
 const TAIL = 0.6;
 const NOSE = 0.04;
 
-export interface DrawnWind {
+interface DrawnWind {
   source: SceneSource;
   hours: number;
   /** The land's mean height, in stage units. */
