@@ -38,6 +38,7 @@ export const SAMPLE_SOURCES = {
     urls: /^https:\/\/mesonet\.agron\.iastate\.edu\/api\/1\/daily\.json/,
   },
   uv: { label: 'UV index', urls: /^https:\/\/data\.epa\.gov\// },
+  climate: { label: 'Climate', urls: /^https:\/\/data\.rcc-acis\.org\// },
 };
 
 export type SourceId = keyof typeof SAMPLE_SOURCES;

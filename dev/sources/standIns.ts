@@ -1,3 +1,4 @@
+import { answerClimate } from './acis/climate';
 import { answerAirports, answerMetars, answerTafs } from './awc/answers';
 import type { SourceId } from './catalog';
 import { answerUv } from './epa';
@@ -29,4 +30,5 @@ export const STAND_INS: Record<SourceId, Answer> = {
   mapForecast: answerGriddedForecast,
   observedDays: answerDailySummaries,
   uv: answerUv,
+  climate: answerClimate,
 };

@@ -1,0 +1,58 @@
+/** The figures of the Trends section: yearly means and counts of days, each with its trend. */
+import { mean, sum } from 'd3-array';
+import type { SlicedWork } from '../../slices';
+import { allIn, MONTHS, monthSpan, upTo, yearOf, yearSpan } from '../calendar';
+import { countDays } from '../dayKinds';
+import type { History } from '../history';
+import { yearIn } from '../months';
+import { valuesOf, type Dated } from '../ranks';
+import type { DailyRecord } from '../record';
+import { MAY_MISS_IN_MONTH, type Summary } from '../summary';
+import { trendOf, type Trend } from '../trend';
+
+export const COUNTED_KINDS = ['hot', 'freeze', 'wet'] as const;
+export type CountedKind = (typeof COUNTED_KINDS)[number];
+
+export interface YearlySeries {
+  /** Every year that has ended, complete or not. */
+  years: (Summary & { year: number })[];
+  complete: Dated[];
+  /** Of the complete years. */
+  average: number | null;
+  trend: Trend | null;
+}
+
+export type TrendFigures = Record<CountedKind | 'mean', YearlySeries>;
+
+/** A count is a total, so each month may miss one day. */
+function countInYear(record: DailyRecord, kind: CountedKind, year: number): Summary {
+  const { value, missing } = countDays(record, kind, yearSpan(year));
+  const isFilled = (month: number) =>
+    countDays(record, kind, monthSpan(year, month)).missing <= MAY_MISS_IN_MONTH.total;
+  return { value, missing, isComplete: missing === 0 || MONTHS.every(isFilled) };
+}
+
+function* seriesOf(history: History, inYear: (year: number) => Summary): SlicedWork<YearlySeries> {
+  const years = [];
+  for (const year of allIn(upTo(yearOf(history.lastDay + 1) - 1, history.years))) {
+    years.push({ ...inYear(year), year });
+    yield;
+  }
+  const complete = years
+    .filter(({ isComplete }) => isComplete)
+    .map(({ year, value }) => ({ when: year, value: value! }));
+  return { years, complete, average: mean(valuesOf(complete)) ?? null, trend: trendOf(complete) };
+}
+
+export function* trendFigures(history: History): SlicedWork<TrendFigures> {
+  const counts = (kind: CountedKind) =>
+    seriesOf(history, (year) => countInYear(history.record, kind, year));
+  return {
+    mean: yield* seriesOf(history, (year) => yearIn(history.table, 'mean', year)),
+    hot: yield* counts('hot'),
+    freeze: yield* counts('freeze'),
+    wet: yield* counts('wet'),
+  };
+}
+
+export const daysCounted = ({ years }: YearlySeries) => sum(years, ({ value }) => value);
