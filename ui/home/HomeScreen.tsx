@@ -3,6 +3,7 @@ import type { Place } from '../../core/places/place';
 import { useSettings } from '../../state/userData';
 import { useWeather } from '../../state/weather';
 import { FreshnessNotice, UpdatedStamp } from '../freshness';
+import { NerdLink } from '../nerd/NerdLink';
 import { Notice } from '../Notice';
 import { TabPage } from '../Page';
 import { PageTitle } from '../PageTitle';
@@ -15,7 +16,8 @@ import { WeekCard } from './WeekCard';
 
 export function HomeScreen({ place }: { place: Place }) {
   const { forecast, hourly, atHand, outlook, refresh } = useWeather(place);
-  const isBare = useSettings().detailLevel === 'superBasic';
+  const { detailLevel } = useSettings();
+  const isBare = detailLevel === 'superBasic';
   const hasForecast = outlook.sentence !== null;
   // When only the forecast has failed, the temperature and the hours still show.
   const hasAnything = hasForecast || (!forecast.isFetching && outlook.current.temp !== null);
@@ -41,9 +43,10 @@ export function HomeScreen({ place }: { place: Place }) {
           </Loaded>
         )}
         {hasForecast && !isBare && <WeekCard days={outlook.days} today={outlook.today} />}
-        {hasForecast && <UpdatedStamp view={forecast} />}
         {!hasForecast && forecast.isFetching && <LoadingCard label="Getting the forecast" />}
         {!hasForecast && !forecast.isFetching && <FailureCard onRetry={refresh} />}
+        {detailLevel === 'nerd' && <NerdLink />}
+        {hasForecast && <UpdatedStamp view={forecast} />}
       </PlaceSwipe>
     </TabPage>
   );

@@ -12,6 +12,7 @@ import { Touchable } from '../Touchable';
 const TABS: { name: string; title: string; icon: IconName }[] = [
   { name: 'index', title: 'Home', icon: 'home' },
   { name: 'map', title: 'Map', icon: 'map' },
+  { name: 'nerd', title: 'Nerd', icon: 'nerd' },
   { name: 'settings', title: 'Settings', icon: 'settings' },
 ];
 
