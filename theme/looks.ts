@@ -92,3 +92,12 @@ export const HILL_TERRACES = [
   { top: '#D3B192', wall: '#A28168' },
   { top: '#FFFFFF', wall: '#C9D3DA' },
 ] as const;
+
+/** The UV index's customary hues. */
+export const UV_COLORS = {
+  low: '#4CA862',
+  moderate: '#E3BC1E',
+  high: '#EE8A26',
+  veryHigh: '#DE4A42',
+  extreme: '#9A62D6',
+} as const;

@@ -27,6 +27,8 @@ import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import { RulerIcon } from 'phosphor-react-native/src/icons/Ruler';
 import { StackIcon } from 'phosphor-react-native/src/icons/Stack';
+import { SunHorizonIcon } from 'phosphor-react-native/src/icons/SunHorizon';
+import { TargetIcon } from 'phosphor-react-native/src/icons/Target';
 import { TextAlignLeftIcon } from 'phosphor-react-native/src/icons/TextAlignLeft';
 import { ThermometerSimpleIcon } from 'phosphor-react-native/src/icons/ThermometerSimple';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
@@ -65,9 +67,11 @@ const ICONS = {
   play: PlayIcon,
   radar: DropIcon,
   reset: ArrowCounterClockwiseIcon,
+  score: TargetIcon,
   search: MagnifyingGlassIcon,
   settings: GearSixIcon,
   sources: DatabaseIcon,
+  sun: SunHorizonIcon,
   temp: ThermometerSimpleIcon,
   unavailable: CloudSlashIcon,
   units: RulerIcon,

@@ -50,7 +50,10 @@ export function outlookOf(weather: WeatherAtHand, place: LatLon, units: Units): 
   };
 }
 
-export function oldForecastWarning({ issued }: Forecast, now: number): string | null {
+export function oldForecastWarning(
+  { issued }: Pick<Forecast, 'issued'>,
+  now: number,
+): string | null {
   if (now - issued <= OLD_FORECAST_MS) return null;
   return `This forecast was issued ${formatAge(issued, now)}`;
 }

@@ -1,10 +1,11 @@
 /** How forecasts reach the scorecard, whether or not a screen is mounted. */
-import { gridResource } from '../charts/resource';
-import { forecastResource } from '../forecast/resources';
-import type { Place } from '../places/place';
+import { gridResource } from '../grid/resource';
+import { FORECAST_TTL_MIN, forecastResource } from '../forecast/resources';
+import { placeKey, type Place } from '../places/place';
 import type { DataServices } from '../services';
-import { cacheOf } from '../storage/cache';
+import { cacheOf, type Resource } from '../storage/cache';
 import { savePrecipitation, saveTemperatures, type FetchedForecast } from './save';
+import { scoreSheetsOf } from './sheets';
 
 /** The worded forecast has no amounts, so the grid is fetched once the temperatures are safe. */
 export async function saveForecast(
@@ -28,3 +29,14 @@ export async function feedScorecard(services: DataServices, place: Place): Promi
     // The next fetch saves what this one could not.
   }
 }
+
+/** For the Scorecard screen: done once the stored sheets are read and hold the current forecast. */
+export const savedForecastResource = (place: Place): Resource<void> => ({
+  key: `savedForecast/${placeKey(place)}`,
+  ttlMin: FORECAST_TTL_MIN,
+  transient: true,
+  async load({ services, cache }) {
+    await scoreSheetsOf(services).load();
+    await saveTemperatures(services, place, await cache.get(forecastResource(place)));
+  },
+});

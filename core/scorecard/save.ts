@@ -1,7 +1,7 @@
 /** Writes on a place's sheet: each date's first forecast, and later what was observed. */
 import { range, sum } from 'd3-array';
-import { hourlyValues } from '../charts/hourlyValues';
-import type { GridForecast } from '../charts/types';
+import { hourlyValues } from '../grid/hourlyValues';
+import type { GridForecast } from '../grid/types';
 import type { Forecast } from '../forecast/types';
 import type { Place } from '../places/place';
 import type { DataServices } from '../services';

@@ -1,6 +1,6 @@
 /** The past week of a sheet, scored: each date's error, and the mean of those that are known. */
 import { mean, min } from 'd3-array';
-import { addDays, type IsoDate } from '../time';
+import type { IsoDate } from '../time';
 import { scoredDates } from './sheets';
 import { FIELDS, SCORED, type Scored, type ScoreEntry, type ScoreSheet } from './types';
 
@@ -29,7 +29,7 @@ export interface ScoreTable {
 
 export type Scorecard =
   | { kind: 'blank' }
-  | { kind: 'waiting'; firstDate: IsoDate; firstRowOn: IsoDate }
+  | { kind: 'waiting'; firstDate: IsoDate }
   | { kind: 'scored'; tables: ScoreTable[] };
 
 function rowOf(date: IsoDate, entry: ScoreEntry | undefined, scored: Scored): ScoreRow {
@@ -51,7 +51,7 @@ export function scorecardOf({ entries }: ScoreSheet, today: IsoDate): Scorecard 
   const current = entries.filter((entry) => entry.date >= week.at(-1)! && hasForecast(entry));
   const firstDate = min(current, ({ date }) => date);
   if (!firstDate) return { kind: 'blank' };
-  if (firstDate >= today) return { kind: 'waiting', firstDate, firstRowOn: addDays(firstDate, 1) };
+  if (firstDate >= today) return { kind: 'waiting', firstDate };
 
   const byDate = new Map(entries.map((entry) => [entry.date, entry]));
   const dates = week.filter((date) => date >= firstDate);

@@ -1,6 +1,6 @@
 /** The scorecard's figures as they are shown and spoken. */
 import { DASH, formatValue, type QuantityId, type Units } from '../quantities';
-import { formatDate } from '../time';
+import { addDays, formatDate, type IsoDate } from '../time';
 import type { ScoreRow, ScoreTable } from './score';
 import type { Scored, ScoreStation } from './types';
 
@@ -45,3 +45,11 @@ export function meanWords({ scored, meanAbsoluteError, daysCounted }: ScoreTable
 
 export const stationWords = ({ id, name, miles }: ScoreStation, units: Units) =>
   `Observed at ${name} (${id}), ${formatValue('distance', miles, units, { decimals: miles < 1 ? 1 : 0 })} away`;
+
+export function waitingWords(firstDate: IsoDate, today: IsoDate) {
+  const isToday = firstDate === today;
+  return {
+    title: `Your first row will come ${isToday ? 'tomorrow' : formatDate(addDays(firstDate, 1), '[on] dddd')}`,
+    hint: `${isToday ? 'Today' : formatDate(firstDate, 'dddd')}’s forecast is saved. Once the day is over, you can compare it here with what happened.`,
+  };
+}

@@ -1,9 +1,11 @@
 /** The UV index for a place, and what its figures mean. */
+import { greatest } from 'd3-array';
 import { placeKey, type Place } from '../places/place';
 import { loadTowns, nearest } from '../places/towns';
 import { fetchUvHours } from '../sources/epa';
 import { SourceError } from '../sources/request';
 import type { Resource } from '../storage/cache';
+import { daysBetween, formatDate, formatHour, localDate, type IsoDate } from '../time';
 import type { UvHour } from './types';
 
 const TTL_MIN = 60;
@@ -18,6 +20,17 @@ export const UV_CATEGORIES = [
 
 export const uvCategory = (index: number) =>
   UV_CATEGORIES.filter(({ from }) => from <= Math.round(index)).at(-1)!;
+
+/** Always names the date, since the EPA's may not be today. */
+export function uvWords(hours: UvHour[], today: IsoDate, zone: string) {
+  const { time, index } = greatest(hours, (hour) => hour.index)!;
+  const date = localDate(time, zone);
+  const day = ['today', 'tomorrow'][daysBetween(today, date)] ?? formatDate(date, '[on] MMM D');
+  return {
+    peak: `${index}, ${uvCategory(index).name.toLowerCase()}`,
+    when: index > 0 ? `The peak ${day}, at ${formatHour(time, zone)}` : `All day ${day}`,
+  };
+}
 
 async function nearestZip(place: Place): Promise<string | undefined> {
   const towns = (await loadTowns(place.stateCode)).filter(({ zips }) => zips.length > 0);

@@ -4,6 +4,9 @@ import { renderApp } from '../support/renderApp';
 test.each([
   ['/', 'Next 24 hours'],
   ['/day?date=2026-05-08', 'Hour by hour'],
+  ['/nerd/charts', 'Dew point'],
+  ['/nerd/scorecard', 'Your first row will come on Saturday'],
+  ['/nerd/sun', 'Extreme 11+'],
   ['/places', 'Saved'],
   ['/settings', 'Detail level'],
   ['/sources', 'National Weather Service'],

@@ -11,4 +11,26 @@ interface NerdTool {
   hint: string;
 }
 
-export const NERD_TOOLS: NerdTool[] = [];
+export const NERD_TOOLS: NerdTool[] = [
+  {
+    group: 'Forecast',
+    route: '/nerd/charts',
+    icon: 'nerd',
+    label: 'Charts',
+    hint: 'Every reading for the next 48 hours',
+  },
+  {
+    group: 'Forecast',
+    route: '/nerd/sun',
+    icon: 'sun',
+    label: 'Sun, moon & UV',
+    hint: 'Sunrise, twilight, phase and UV index',
+  },
+  {
+    group: 'Observed',
+    route: '/nerd/scorecard',
+    icon: 'score',
+    label: 'Scorecard',
+    hint: 'How the past week’s forecasts did',
+  },
+];

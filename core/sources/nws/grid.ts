@@ -3,7 +3,7 @@
  * laid out here on one hourly scale.
  */
 import * as z from 'zod/mini';
-import { NO_CEILING, type GridForecast, type Metric } from '../../charts/types';
+import { NO_CEILING, type GridForecast, type Metric } from '../../grid/types';
 import { MM_PER_INCH } from '../../quantities';
 import { runSliced, type SlicedWork } from '../../slices';
 import type { LoadContext } from '../../storage/cache';

@@ -1,7 +1,7 @@
 import { mean, range } from 'd3-array';
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
-import { gridResource } from '../../../core/charts/resource';
+import { gridResource } from '../../../core/grid/resource';
 import { forecastResource } from '../../../core/forecast/resources';
 import { feedScorecard } from '../../../core/scorecard/feed';
 import { scorecardOf } from '../../../core/scorecard/score';
@@ -87,7 +87,7 @@ test('ten days with a clock change, a new month and three days unopened give sev
 
 test('a new user waits for tomorrow to end, by the clock of the place', async () => {
   const phone = testPhone(KNOWN_WEATHER);
-  const waiting = { kind: 'waiting', firstDate: '2026-10-27', firstRowOn: '2026-10-28' };
+  const waiting = { kind: 'waiting', firstDate: '2026-10-27' };
   const cardAt = async (time) => cardOf(await phone.openScorecard(time, SPRINGFIELD));
   expect(await cardAt('2026-10-26T15:00:00Z')).toEqual(waiting);
   expect(await cardAt('2026-10-27T23:50:00-05:00')).toEqual(waiting);

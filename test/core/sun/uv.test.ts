@@ -3,7 +3,7 @@ import moment from 'moment';
 import { describe, expect, test } from 'vitest';
 import { fetchUvHours } from '../../../core/sources/epa';
 import { cacheOf } from '../../../core/storage/cache';
-import { uvCategory, uvResource } from '../../../core/sun/uv';
+import { uvCategory, uvResource, uvWords } from '../../../core/sun/uv';
 import { formatInstant } from '../../../core/time';
 import { sampleFetch } from '../../../dev/sources/sampleFetch';
 import { SPRINGFIELD, testPlace } from '../../support/places';
@@ -37,6 +37,14 @@ test('only readable rows of the date that most share are kept, in order', async 
     { time: Date.parse('2026-07-09T16:00Z'), index: 7 },
     { time: Date.parse('2026-07-09T17:00Z'), index: 9 },
   ]);
+});
+
+test('the peak names its date, which may be tomorrow or long past', () => {
+  const hours = [{ time: Date.parse('2026-07-09T18:00Z'), index: 9 }];
+  const on = (today) => uvWords(hours, today, 'America/Chicago');
+  expect(on('2026-07-09')).toEqual({ peak: '9, very high', when: 'The peak today, at 1 pm' });
+  expect(on('2026-07-08').when).toBe('The peak tomorrow, at 1 pm');
+  expect(on('2026-07-12').when).toBe('The peak on Jul 9, at 1 pm');
 });
 
 test('any hour of any date is read on the place’s clock', () =>

@@ -2,8 +2,8 @@ import { sum } from 'd3-array';
 import fc from 'fast-check';
 import moment from 'moment';
 import { describe, expect, test } from 'vitest';
-import { chartPanels, readingWords } from '../../../core/charts/panels';
-import { gridResource } from '../../../core/charts/resource';
+import { chartPanels, readingWords } from '../../../core/grid/panels';
+import { gridResource } from '../../../core/grid/resource';
 import { hourlyResource } from '../../../core/forecast/resources';
 import { fetchGrid } from '../../../core/sources/nws/grid';
 import { cacheOf } from '../../../core/storage/cache';
@@ -53,7 +53,7 @@ test('three 6-hour snow amounts add up to 8.2 in, apart from their melted water'
     Snow: '8.2 in altogether',
     Precipitation: '0.70 in altogether',
   });
-  expect(charts.panels[0].note).toContain('melted');
+  expect(charts.panels[0].notes[0]).toContain('melted');
   expect(summaries(await chartsOf(layers, 'metric')).Snow).toBe('20.8 cm altogether');
 });
 
@@ -90,7 +90,7 @@ test('a forecast that ends early leaves a gap and says so', async () => {
     ...Array(25).fill(10),
     ...Array(23).fill(null),
   ]);
-  expect(panels[0].summary).toBe('10.0 mi until Sun 7 am, when its forecast ends');
+  expect(panels[0].notes).toEqual(['Forecast only until Sun 7 am']);
   expect(readingWords(values[30], panels[0], 'us')).toBe('Not forecast');
 });
 

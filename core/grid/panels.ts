@@ -1,8 +1,9 @@
 /** The next 48 hours as charts: which readings share one, and what is said about each. */
 import { extent, sum } from 'd3-array';
+import type { Axis } from '../chart/axis';
 import { formatValue, QUANTITIES, type Units } from '../quantities';
-import { formatInstant, HOUR_MS, startOfHour } from '../time';
-import { capitalize, listWords } from '../wording';
+import { formatInstant, HOUR_MS, localHour, startOfHour } from '../time';
+import { listWords } from '../wording';
 import { hourlyValues } from './hourlyValues';
 import { NO_CEILING, type GridForecast, type HourlyValue, type Metric } from './types';
 
@@ -50,18 +51,30 @@ export interface HourlySeries {
   values: HourlyValue[];
 }
 
-export interface Panel extends Pick<PanelSpec, 'kind' | 'note'> {
+export interface Panel extends Pick<PanelSpec, 'kind'> {
   title: string;
-  /** "52° to 74°", "0.42 in altogether" or "None expected", and until when if that is early. */
+  /** "52° to 74°", "0.42 in altogether" or "None expected". */
   summary: string;
+  notes: string[];
   /** The main one first. Empty when the summary says it all. */
   series: HourlySeries[];
 }
 
 export const hourLabel = (time: number, zone: string) => formatInstant(time, zone, 'ddd h a');
 
-const nameList = (metrics: Metric[]) =>
-  listWords(metrics.map((metric) => QUANTITIES[metric].name.toLowerCase()));
+/** Marks each noon, and each midnight with the day that it opens. */
+export function hourAxis(times: number[], zone: string): Axis & { midnights: number[] } {
+  const marked = times.filter((time) => localHour(time, zone) % 12 === 0);
+  const midnights = marked.filter((time) => localHour(time, zone) === 0);
+  return {
+    domain: [times[0]! - HOUR_MS / 2, times.at(-1)! + HOUR_MS / 2],
+    ticks: marked.map((at) => ({
+      at,
+      label: midnights.includes(at) ? formatInstant(at, zone, 'ddd') : 'Noon',
+    })),
+    midnights,
+  };
+}
 
 /** A sixth of a small total needs a further decimal, or a wet hour would read as dry. */
 export function readingWords(
@@ -82,22 +95,30 @@ export const drawnValue = ({ metric, value }: HourlyValue) =>
 function figuresOf({ metric, values }: HourlySeries, kind: Panel['kind'], units: Units): string {
   const shown = (value: number | undefined) => formatValue(metric, value ?? null, units);
   if (kind === 'amount') return `${shown(sum(values, drawnValue))} altogether`;
-  return [...new Set(extent(values, drawnValue).map(shown))].join(' to ');
+  const [low = '', high = ''] = extent(values, drawnValue).map(shown);
+  // "5 to 14 mph", but "52° to 74°".
+  return low === high ? low : `${low.split(' ')[0]} to ${high}`;
+}
+
+function earlyEnd({ values }: HourlySeries, zone: string): string[] {
+  const last = values.filter(({ value }) => value !== null).at(-1)!;
+  return last === values.at(-1)
+    ? []
+    : [`Forecast only until ${hourLabel(last.time + HOUR_MS, zone)}`];
 }
 
 function panelOf(spec: PanelSpec, series: HourlySeries[], zone: string, units: Units): Panel {
   const { kind, note, ifNone } = spec;
   const main = series[0]!;
-  const title = capitalize(nameList(series.map(({ metric }) => metric)));
-  const last = main.values.filter(({ value }) => value !== null).at(-1)!;
-  const until =
-    last === main.values.at(-1)
-      ? ''
-      : ` until ${hourLabel(last.time + HOUR_MS, zone)}, when its forecast ends`;
+  const title = QUANTITIES[main.metric].name;
   if (ifNone && !main.values.some(drawnValue)) {
-    return { title, kind, summary: ifNone + until, series: [] };
+    return { title, kind, summary: ifNone, notes: earlyEnd(main, zone), series: [] };
   }
-  return { title, kind, note, summary: figuresOf(main, kind, units) + until, series };
+  const notes = series
+    .slice(1)
+    .map((other) => `${QUANTITIES[other.metric].name} ${figuresOf(other, kind, units)}`)
+    .concat(note ?? [], earlyEnd(main, zone));
+  return { title, kind, summary: figuresOf(main, kind, units), notes, series };
 }
 
 /** `leftOut` names the readings that have no value in these hours, which are never drawn as zero. */
@@ -114,6 +135,7 @@ export function chartPanels(grid: GridForecast, now: number, zone: string, units
     }
     if (series.length > 0) panels.push(panelOf(spec, series, zone, units));
   }
-  const leftOut = `Not forecast by this office for these hours: ${nameList(missing)}`;
+  const names = listWords(missing.map((metric) => QUANTITIES[metric].name.toLowerCase()));
+  const leftOut = `Not forecast by this office for these hours: ${names}`;
   return { panels, leftOut: missing.length > 0 ? leftOut : null };
 }
