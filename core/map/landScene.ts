@@ -24,14 +24,14 @@ const TONES = [0, 0.13, 0.28, 0.43, 0.58, 0.73, 0.86, 1];
 const PALETTES = {
   light: {
     land: ['#7DBB94', '#A0CF9C', '#CCE2A9', '#F0E9B8', '#EBCD9B', '#D0A685', '#C9B8AE', '#FFFFFF'],
-    water: '#62B1E0',
+    water: '#56B7D0',
     plinth: '#C9B79C',
     shadow: 'rgba(0, 0, 0, 0.012)',
     shade: { color: '#22304A', opacity: 0.2 },
   },
   dark: {
     land: ['#37755F', '#4F8D69', '#79A675', '#ABB27E', '#B39D70', '#9F8065', '#A39691', '#E6ECEE'],
-    water: '#4F9CCB',
+    water: '#44A3BE',
     plinth: '#75695B',
     shadow: 'rgba(150, 220, 220, 0.008)',
     shade: { color: '#04101A', opacity: 0.28 },

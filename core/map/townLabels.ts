@@ -10,7 +10,7 @@ const CANDIDATES = 250;
 const MAX_LABELS = 6;
 
 /** Points kept clear around a name. */
-const CLEARANCE = { x: 22, y: 26 };
+const CLEARANCE = { x: 16, y: 20 };
 
 /** The width of an average letter, in heights of a line. */
 const LETTER_WIDTH = 0.44;

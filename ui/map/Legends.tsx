@@ -27,9 +27,11 @@ export function Legends({ legends }: { legends: Legend[] }) {
 function Scale({ legend, isRoomy }: { legend: Legend; isRoomy: boolean }) {
   const { layer, title, unit, colors, labels, status } = legend;
   const { divider } = useTheme().colors;
+  const note = status === 'loading' ? 'Loading…' : legend.note;
+  const ends = [labels[0]!, labels.at(-1)!];
   // The banner says more of a failure, and offers the retry.
-  const note = status === 'loading' ? 'Loading…' : status === 'failed' ? 'No data' : legend.note;
-  const ends = [labels[0], labels.at(-1)];
+  const isBrief = legend.note !== null && (!isRoomy || status === 'failed');
+  const captions = note ? [isBrief ? 'No data' : note] : isRoomy ? labels : ends;
   return (
     <View
       accessible
@@ -46,23 +48,17 @@ function Scale({ legend, isRoomy }: { legend: Legend; isRoomy: boolean }) {
         )}
         <SmallLabel>{unit}</SmallLabel>
       </View>
-      {note ? (
-        <SmallLabel>{note}</SmallLabel>
-      ) : (
-        <>
-          <LinearGradient
-            colors={colors as [string, string, ...string[]]}
-            start={{ x: 0, y: 0 }}
-            end={{ x: 1, y: 0 }}
-            style={[styles.strip, { outlineColor: divider }]}
-          />
-          <View style={styles.labels}>
-            {(isRoomy ? labels : ends).map((label) => (
-              <SmallLabel key={label}>{label}</SmallLabel>
-            ))}
-          </View>
-        </>
-      )}
+      <LinearGradient
+        colors={note ? [divider, divider] : (colors as [string, string, ...string[]])}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 0 }}
+        style={[styles.strip, { outlineColor: divider }]}
+      />
+      <View style={styles.labels}>
+        {captions.map((caption) => (
+          <SmallLabel key={caption}>{caption}</SmallLabel>
+        ))}
+      </View>
     </View>
   );
 }
@@ -75,7 +71,7 @@ const styles = StyleSheet.create({
     paddingTop: SPACE.md,
     paddingBottom: SPACE.sm,
   },
-  scale: { flex: 1, minHeight: 45 },
+  scale: { flex: 1 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   title: { flexShrink: 1 },
   strip: {

@@ -1,5 +1,5 @@
-/** The credits that must stand on the map itself. Settings has them in full. */
-import { Image, StyleSheet, View } from 'react-native';
+/** The credits that must stand on the map once its terrain is there. Settings has them in full. */
+import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import { terrainProvider } from '../../core/sources/terrain';
 import { useServices } from '../../state/services';
 import { FONT, RADIUS, SPACE, TOUCH_SIZE, useTheme } from '../../theme';
@@ -24,10 +24,18 @@ const CREDITS = {
   ],
 };
 
-export function MapCredits() {
+export function MapCredits({ isLoading }: { isLoading: boolean }) {
   const services = useServices();
   const { colors } = useTheme();
   const provider = terrainProvider(services);
+  if (isLoading) {
+    return (
+      <View style={styles.loading}>
+        <ActivityIndicator aria-hidden color={colors.accent} />
+        <SmallLabel variant="caption">Getting the terrain</SmallLabel>
+      </View>
+    );
+  }
   return (
     <View style={styles.credits}>
       {provider === 'mapbox' && (
@@ -50,6 +58,13 @@ export function MapCredits() {
 }
 
 const styles = StyleSheet.create({
+  loading: {
+    flexDirection: 'row',
+    alignSelf: 'center',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingBottom: SPACE.sm,
+  },
   credits: { alignItems: 'center', pointerEvents: 'box-none' },
   // The links' targets are taller than their text, and the logo takes up that slack.
   logo: { width: 88, height: 23, marginBottom: -SPACE.xl },

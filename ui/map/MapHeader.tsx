@@ -15,12 +15,11 @@ const MAX_DOTS = 3;
 export interface MapHeaderProps {
   /** Null leaves the name out. */
   code: StateCode | null;
-  isLoading: boolean;
   onReset(): void;
   children: ReactNode;
 }
 
-export function MapHeader({ code, isLoading, onReset, children }: MapHeaderProps) {
+export function MapHeader({ code, onReset, children }: MapHeaderProps) {
   const { page } = useTheme().colors;
   const { top, belowPlacePill } = useClearance();
   return (
@@ -37,7 +36,7 @@ export function MapHeader({ code, isLoading, onReset, children }: MapHeaderProps
                 {STATE_NAMES[code]}
               </SmallLabel>
               <SmallLabel variant="caption" tone="body">
-                {isLoading ? 'Getting the terrain…' : 'Press and hold any spot for its weather'}
+                Press and hold any spot for its weather
               </SmallLabel>
             </>
           )}

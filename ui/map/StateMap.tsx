@@ -80,15 +80,11 @@ export function StateMap({ place, atlas: opened, size, active }: StateMapProps) 
         pin={{ point: pin, name: place.town, rain: weather.pinRain, onOpen: () => openSpot(pin) }}
         spot={spot}
       />
-      <MapHeader
-        code={hasTitle ? model.code : null}
-        isLoading={model.detail === 'flat' && !terrain.hasFailed}
-        onReset={view.reset}
-      >
+      <MapHeader code={hasTitle ? model.code : null} onReset={view.reset}>
         <MapNotice terrain={terrain} weather={weather} zone={place.timeZone} />
       </MapHeader>
       <View style={[styles.foot, { bottom: aboveTabDock }]}>
-        {!spot && <MapCredits />}
+        {!spot && <MapCredits isLoading={model.detail === 'flat' && !terrain.hasFailed} />}
         <View style={[styles.panel, { backgroundColor: colors.floating }]}>
           {!spot && <Legends legends={weather.legends} />}
           <View onLayout={({ nativeEvent }) => setTimeBarHeight(nativeEvent.layout.height)}>

@@ -13,27 +13,29 @@ export function TimeBar({ weather, zone }: { weather: MapWeather; zone: string }
   const { steps, shown, playing, isWaiting, togglePlay } = weather;
   const clock = formatClock(shown.time, zone);
   const canPlay = steps.some((step) => step.available);
-  const words =
-    canPlay && weather.legends.length > 0 ? [shown.offset, shown.basis] : [shown.offset];
+  const isDrawn = weather.legends.some(({ status }) => status === 'ready');
+  const words = isDrawn ? [shown.offset, shown.basis] : [shown.offset];
   return (
     <View style={styles.bar}>
       <Touchable
         testID="play"
         aria-label={playing ? 'Pause' : 'Play'}
+        aria-busy={isWaiting}
         disabled={!canPlay}
         onPress={togglePlay}
         style={[styles.play, { backgroundColor: canPlay ? colors.accent : colors.disabled }]}
       >
-        <Icon name={playing ? 'pause' : 'play'} tone="onAccent" weight="fill" />
+        {isWaiting ? (
+          <ActivityIndicator aria-hidden color={colors.onAccent} />
+        ) : (
+          <Icon name={playing ? 'pause' : 'play'} tone="onAccent" weight="fill" />
+        )}
       </Touchable>
       <View style={styles.time}>
-        <View style={styles.heading}>
-          <Text testID="time-label" variant="strong" style={styles.label}>
-            {clock}
-            <Text variant="label" tone="muted">{`  ${words.join(' · ')}`}</Text>
-          </Text>
-          {isWaiting && <ActivityIndicator aria-label="Loading this frame" color={colors.accent} />}
-        </View>
+        <Text testID="time-label" variant="strong">
+          {clock}
+          <Text variant="caption">{`  ${words.join(' · ')}`}</Text>
+        </Text>
         <TimeTrack weather={weather} spoken={[clock, ...words].join(', ')} />
       </View>
     </View>
@@ -57,6 +59,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   time: { flex: 1 },
-  heading: { flexDirection: 'row', alignItems: 'center' },
-  label: { flex: 1 },
 });

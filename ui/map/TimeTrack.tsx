@@ -16,6 +16,7 @@ const NAMED_OFFSETS = [0, 60];
 /** The less certain a step, the paler. */
 const OPACITY = { past: 1, nowcast: 0.6, forecast: 0.35 };
 
+const KEY_STEPS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export function TimeTrack({ weather, spoken }: { weather: MapWeather; spoken: string }) {
@@ -51,6 +52,8 @@ export function TimeTrack({ weather, spoken }: { weather: MapWeather; spoken: st
       onAccessibilityAction={({ nativeEvent }) =>
         stepBy(nativeEvent.actionName === 'increment' ? 1 : -1)
       }
+      focusable
+      onKeyDown={({ nativeEvent: { key } }) => key in KEY_STEPS && stepBy(KEY_STEPS[key]!)}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={grab}
