@@ -1,4 +1,5 @@
 /** The interface icons. Each is imported by its own path: the package's root doubles the bundle. */
+import { AirplaneTiltIcon } from 'phosphor-react-native/src/icons/AirplaneTilt';
 import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
 import { ArrowSquareOutIcon } from 'phosphor-react-native/src/icons/ArrowSquareOut';
 import { ArrowUpIcon } from 'phosphor-react-native/src/icons/ArrowUp';
@@ -40,6 +41,7 @@ import { View } from 'react-native';
 import { useTheme, type Colors } from '../theme';
 
 const ICONS = {
+  airport: AirplaneTiltIcon,
   back: CaretLeftIcon,
   calendar: CalendarBlankIcon,
   check: CheckIcon,

@@ -21,10 +21,24 @@ export const NERD_TOOLS: NerdTool[] = [
   },
   {
     group: 'Forecast',
+    route: '/nerd/notes',
+    icon: 'detail',
+    label: 'Forecaster notes',
+    hint: 'The local office’s reasoning, in full',
+  },
+  {
+    group: 'Forecast',
     route: '/nerd/sun',
     icon: 'sun',
     label: 'Sun, moon & UV',
     hint: 'Sunrise, twilight, phase and UV index',
+  },
+  {
+    group: 'Observed',
+    route: '/nerd/stations',
+    icon: 'airport',
+    label: 'Stations',
+    hint: 'Airport METARs and TAFs, decoded',
   },
   {
     group: 'Observed',
