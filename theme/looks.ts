@@ -25,6 +25,14 @@ const light = {
   /** Backs a name on the map, and lets the land show through. */
   veil: 'rgba(255, 255, 255, 0.72)',
   scrim: 'rgba(8, 18, 20, 0.45)',
+  /** In charts: the normal range, the record range, and the years with the most and the least. */
+  band: '#C3D2CE',
+  paleBand: '#E8EEEB',
+  most: '#2B7544',
+  least: '#B0731F',
+  /** Behind the text of a day that was far from normal. */
+  warmTint: '#F4A993',
+  coldTint: '#9CC6EA',
 };
 
 const dark: typeof light = {
@@ -49,6 +57,12 @@ const dark: typeof light = {
   raised: '#2E4246',
   veil: 'rgba(13, 22, 24, 0.66)',
   scrim: 'rgba(0, 0, 0, 0.6)',
+  band: '#40585C',
+  paleBand: '#26383C',
+  most: '#74C98F',
+  least: '#E8A94E',
+  warmTint: '#80332A',
+  coldTint: '#1F4F7E',
 };
 
 export const LOOKS = { light, dark };
@@ -65,10 +79,26 @@ export const SKY_GRADIENTS = {
   murky: ['#74614B', '#473F3B'],
 } as const;
 
+/** Behind a climate sentence, by whether its news is of warmth or cold. */
+export const DEPARTURE_GRADIENTS = {
+  warm: ['#B54A22', '#7E2433'],
+  plain: ['#17736F', '#124752'],
+  cold: ['#2769B0', '#233A7A'],
+} as const;
+
+/** Warming stripes, coldest to warmest: the blues and reds of ColorBrewer, by Cynthia Brewer. */
+// prettier-ignore
+export const STRIPES = [
+  '#08306B', '#08519C', '#2171B5', '#4292C6', '#6BAED6', '#9ECAE1', '#C6DBEF', '#DEEBF7',
+  '#FEE0D2', '#FCBBA1', '#FC9272', '#FB6A4A', '#EF3B2C', '#CB181D', '#A50F15', '#67000D',
+];
+
 export const ON_SKY = {
   text: '#FFFFFF',
   muted: '#E8F0F6',
   divider: 'rgba(255, 255, 255, 0.18)',
+  /** Behind a control. */
+  well: 'rgba(0, 0, 0, 0.2)',
 } as const;
 
 /** The parts of a weather picture. */

@@ -79,6 +79,8 @@ export interface PushedPageProps extends Pick<ScrollBodyProps, 'onRefresh' | 'ch
   subtitle?: string;
   /** Stays in view under the title, such as a search field. */
   pinned?: ReactNode;
+  /** When it changes, the body starts again at its top. */
+  bodyKey?: string;
 }
 
 /** Goes back, unless the user already has, as they may while a request is under way. */
@@ -89,7 +91,7 @@ export function useLeavePage() {
   };
 }
 
-export function PushedPage({ title, subtitle, pinned, ...body }: PushedPageProps) {
+export function PushedPage({ title, subtitle, pinned, bodyKey, ...body }: PushedPageProps) {
   const { top, bottom } = useClearance();
   const leave = useLeavePage();
   return (
@@ -108,7 +110,7 @@ export function PushedPage({ title, subtitle, pinned, ...body }: PushedPageProps
         </View>
       </View>
       {pinned}
-      <ScrollBody top={SPACE.sm} bottom={bottom + SPACE.lg} {...body} />
+      <ScrollBody key={bodyKey} top={SPACE.sm} bottom={bottom + SPACE.lg} {...body} />
     </View>
   );
 }

@@ -17,6 +17,8 @@ import { Touchable } from './Touchable';
 export interface PillRowProps<T extends string> extends SegmentedProps<T> {
   /** Inside a padded card, where it runs out to the card's edges. */
   isInCard?: boolean;
+  /** An option that does not apply just now. */
+  without?: T;
 }
 
 export function PillRow<T extends string>({
@@ -25,6 +27,7 @@ export function PillRow<T extends string>({
   value,
   onChange,
   isInCard,
+  without,
 }: PillRowProps<T>) {
   const { device } = useServices();
   const { colors } = useTheme();
@@ -42,6 +45,7 @@ export function PillRow<T extends string>({
       });
   }, [chosen, width, animated]);
 
+  const offered = (Object.keys(options) as T[]).filter((option) => option !== without);
   const idle = isInCard ? colors.inset : colors.card;
   return (
     <ScrollView
@@ -54,7 +58,7 @@ export function PillRow<T extends string>({
       style={[styles.row, isInCard ? styles.inCard : styles.onPage]}
       contentContainerStyle={styles.pills}
     >
-      {(Object.keys(options) as T[]).map((option) => (
+      {offered.map((option) => (
         <View
           key={option}
           onLayout={({ nativeEvent: { layout } }) =>

@@ -24,12 +24,14 @@ export interface Axis {
 export interface AxisOptions {
   /** Values that the axis must reach whatever the data, such as 0. */
   including?: number[];
+  /** Room to keep at each end, as a share of the values' range. */
+  margin?: number;
 }
 
 const STEPS = 4;
 
 /** Round numbers that enclose the values, at least `finest` apart. */
-export function roundSteps(values: number[], finest: number): number[] {
+function roundSteps(values: number[], finest: number): number[] {
   const [low = 0, high = 0] = extent(values);
   const step = high > low ? Math.max(finest, tickStep(low, high, STEPS)) : finest;
   // Converting can leave a round number a hair off.
@@ -40,16 +42,27 @@ export function roundSteps(values: number[], finest: number): number[] {
   );
 }
 
+/** For marks that carry their own labels. The room for those is a share of the values' range. */
+export function bareAxis(values: (number | null)[], { below = 0, above = 0 } = {}): Axis {
+  const [low = 0, high = 0] = extent(values, (value) => value);
+  return { domain: [low - below * (high - low), high + above * (high - low)], ticks: [] };
+}
+
+export function countAxis(counts: (number | null)[]): Axis {
+  const steps = roundSteps(bareAxis([0, ...counts]).domain, 1);
+  return { domain: [0, steps.at(-1)!], ticks: steps.map((at) => ({ at, label: String(at) })) };
+}
+
 export function valueAxis(
   id: QuantityId,
   values: (number | null)[],
   units: Units,
-  { including = [] }: AxisOptions = {},
+  { including = [], margin = 0 }: AxisOptions = {},
 ): Axis {
   const shown = (value: number) => convert(id, value, units);
   const toUs = (value: number) => (value - shown(0)) / (shown(1) - shown(0));
-  const known = [...values, ...including].filter((value) => value !== null);
-  const steps = roundSteps(known.map(shown), 10 ** -QUANTITIES[id][units].decimals);
+  const { domain } = bareAxis([...values, ...including], { below: margin, above: margin });
+  const steps = roundSteps(domain.map(shown), 10 ** -QUANTITIES[id][units].decimals);
   const decimals = Math.max(0, Math.ceil(-Math.log10(steps[1]! - steps[0]!) - 1e-6));
   const unit = unitOf(id, units);
   const [sign = ''] = /^[°%]/.exec(unit) ?? [];

@@ -20,10 +20,13 @@ export interface BarShape {
   /** The share of its slot that it fills. */
   fill?: number;
   radius?: number;
+  /** Fills the slots edge to edge, with no hairline between them. */
+  isSeamless?: boolean;
 }
 
 const DIGITS = 2;
 const THINNEST = 1;
+const SEAM_OVERLAP = 0.5;
 
 const short = (value: number) => value.toFixed(DIGITS);
 const isWhole = ({ from, to }: ChartSpan) => from !== null && to !== null;
@@ -65,9 +68,10 @@ function box(left: number, top: number, width: number, height: number, radius: n
 export function barsPath(
   spans: ChartSpan[],
   plot: Plot,
-  { slot = 1, fill = 0.7, radius = 2 }: BarShape,
+  { slot = 1, fill = 0.7, isSeamless, radius = isSeamless ? 0 : 2 }: BarShape,
 ) {
-  const width = (plot.x(slot) - plot.x(0)) * fill;
+  const slotWidth = plot.x(slot) - plot.x(0);
+  const width = isSeamless ? slotWidth + SEAM_OVERLAP : slotWidth * fill;
   return spans
     .filter((span) => isWhole(span) && span.from !== span.to)
     .map(({ x, from, to }) => {

@@ -40,6 +40,9 @@ export const lengthOf = ({ from, to }: Span) => to - from + 1;
 export const allIn = ({ from, to }: Span) => range(from, to + 1);
 export const upTo = (last: number, { from, to }: Span): Span => ({ from, to: Math.min(to, last) });
 
+export const clampTo = ({ from, to }: Span, value: number) => Math.max(from, Math.min(to, value));
+export const isWithin = ({ from, to }: Span, value: number) => value >= from && value <= to;
+
 /** The year in which the day's season began. */
 export const seasonOf = (day: Day, startMonth: number) =>
   yearOf(day) - (monthOf(day) < startMonth ? 1 : 0);

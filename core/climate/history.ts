@@ -2,7 +2,13 @@
 import type { SlicedWork } from '../slices';
 import { allIn, monthOf, type Day, type Span } from './calendar';
 import { tabulate, wellFilledYears, type MonthTable } from './months';
-import { averageOf, baselineYears, type Normals, type PublishedNormals } from './normals';
+import {
+  averageOf,
+  baselineYears,
+  NORMAL_YEARS,
+  type Normals,
+  type PublishedNormals,
+} from './normals';
 import {
   byElement,
   daysOf,
@@ -66,7 +72,7 @@ export function* buildHistory({ whole, recent, published }: HistoryParts): Slice
     yield;
     const bySlot = published?.[element];
     if (bySlot) {
-      normals[element] = { bySlot, word: 'normal' };
+      normals[element] = { bySlot, word: 'normal', years: NORMAL_YEARS };
     } else {
       const years = isAmount(element) ? baselineYears(table, element) : baseline;
       normals[element] = years && averageOf(record, element, years);

@@ -20,6 +20,7 @@ export interface Normal {
   bySlot: number[];
   /** What the screen calls it. Only NCEI's are "normal". */
   word: 'normal' | 'average';
+  years: Span;
 }
 
 export type Normals = Record<Element, Normal | null>;
@@ -66,7 +67,7 @@ export function averageOf(record: DailyRecord, element: Element, years: Span): N
     // In well-filled years, only summer's snow goes unreported for so long.
     return days === 0 ? 0 : total / days / perUnit;
   });
-  return { bySlot, word: 'average' };
+  return { bySlot, word: 'average', years };
 }
 
 export const normalOn = (normals: Normals, element: Element, day: Day) =>
@@ -84,6 +85,3 @@ export function normalOver(normals: Normals, measure: Measure, span: Span): numb
   if (isAmount(measure)) return sum(slots, (slot) => (slot === LEAP_SLOT ? 0 : bySlot[slot]));
   return mean(slots, (slot) => bySlot[slot]) ?? null;
 }
-
-export const normalWord = (normals: Normals, measure: Measure) =>
-  normals[measure === 'mean' ? 'high' : measure]?.word ?? 'normal';

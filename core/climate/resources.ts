@@ -1,10 +1,13 @@
 /** What Climate fetches and stores, and how long each part stays fresh. */
 import { sort } from 'd3-array';
+import { FORECAST_TTL_MIN, withPointMeta } from '../forecast/resources';
+import type { Forecast } from '../forecast/types';
 import { milesBetween, pointKey, toRadians, type LatLon } from '../geo';
 import type { Place } from '../places/place';
 import type { DataServices } from '../services';
 import { fetchNormals, fetchRecentDays, fetchWholeRecord } from '../sources/acis/days';
 import { fetchNeighbors, fetchThreads, type Box, type Neighbor } from '../sources/acis/stations';
+import { fetchForecast } from '../sources/nws/forecast';
 import type { Resource } from '../storage/cache';
 import { fileShelf } from '../storage/fileShelf';
 import { addDays, instantAt, localDate, MINUTE_MS } from '../time';
@@ -120,4 +123,13 @@ export const wholeRecordResource = (stationId: string): Resource<StoredRecord> =
     await recordFile(context.services, stationId).write(stored);
     return stored;
   },
+});
+
+export const stationForecastResource = (station: Station): Resource<Forecast> => ({
+  key: `climateForecast/${station.id}`,
+  ttlMin: FORECAST_TTL_MIN,
+  load: (context) =>
+    withPointMeta(context, station, ({ forecastUrl }) =>
+      fetchForecast(context, forecastUrl, station.id),
+    ),
 });

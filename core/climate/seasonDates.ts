@@ -48,6 +48,8 @@ export interface SeasonDates extends Record<Edge, EdgeFigures> {
   seasons: Season[];
   /** Those that the typical dates come from. */
   recent: Season[];
+  /** Whether there are enough of those. */
+  hasTypical: boolean;
 }
 
 const MAY_MISS_DAYS = 3;
@@ -120,7 +122,7 @@ function edgeFigures(
     .sort(ascending);
   const percentile = (share: number) => {
     const daysInto = ordered[Math.round(share * (ordered.length - 1))] ?? never;
-    return ordered.length >= TYPICAL_SEASONS.fewest && daysInto !== never ? daysInto : null;
+    return daysInto === never ? null : daysInto;
   };
   const settled = seasons
     .filter(({ isOver }) => isOver || edge === 'first')
@@ -144,5 +146,12 @@ export function* seasonDates(history: History, kind: SeasonKind): SlicedWork<Sea
   const first = edgeFigures('first', seasons, recent, SEASON_STARTS[kind]);
   yield;
   const last = edgeFigures('last', seasons, recent, SEASON_STARTS[kind]);
-  return { kind, seasons, recent, first, last };
+  return {
+    kind,
+    seasons,
+    recent,
+    hasTypical: recent.length >= TYPICAL_SEASONS.fewest,
+    first,
+    last,
+  };
 }

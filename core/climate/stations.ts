@@ -60,7 +60,7 @@ export function stationsAround(
   return sort(nearby, ({ miles }) => miles);
 }
 
-const isReporting = ({ silentDays }: NearbyStation) => silentDays <= SILENT_DAYS.stopped;
+export const isReporting = ({ silentDays }: NearbyStation) => silentDays <= SILENT_DAYS.stopped;
 
 export const isUsable = (station: NearbyStation) => station.isLong && isReporting(station);
 
@@ -73,6 +73,10 @@ export function bestStation(nearby: NearbyStation[]): NearbyStation | null {
   const alike = pool.filter(({ isAlike }) => isAlike);
   return alike.find(({ isThread }) => isThread) ?? alike[0] ?? pool[0] ?? null;
 }
+
+/** The best long record at another site, to offer in place of a short or stopped one. */
+export const nextStation = (nearby: NearbyStation[], current: NearbyStation) =>
+  bestStation(nearby.filter((other) => isUsable(other) && milesBetween(other, current) > 0));
 
 /** A short list to pick from, in which many small stations cannot crowd out the long records. */
 export function stationsToOffer(nearby: NearbyStation[], current: NearbyStation): NearbyStation[] {

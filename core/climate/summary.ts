@@ -95,8 +95,11 @@ export function degreeDays(record: DailyRecord, kind: DegreeDays, span: Span): S
   return judged(total, lengthOf(span) * MAY_MISS_SHARE.total);
 }
 
-/** The value by which a summary ranks, or null if it may not. Means tie at a tenth of a degree. */
+/** Means tie when they agree to a tenth of a degree. */
+export const toTenths = (mean: number) => Math.round(mean * 10) / 10;
+
+/** The value by which a summary ranks, or null if it may not. */
 export function rankable(measure: Measure, { value, isComplete }: Summary): number | null {
   if (value === null || !isComplete) return null;
-  return isAmount(measure) ? value : Math.round(value * 10) / 10;
+  return isAmount(measure) ? value : toTenths(value);
 }

@@ -1,11 +1,14 @@
 /** Real station records, put into ACIS's wire format and read back by the app's own client. */
-import { dayOf } from '../../core/climate/calendar';
+import { dateOf, dayOf } from '../../core/climate/calendar';
 import { buildHistory } from '../../core/climate/history';
 import type { Fetch } from '../../core/services';
 import { runSliced } from '../../core/slices';
 import { fetchNormals, fetchRecentDays, fetchWholeRecord } from '../../core/sources/acis/days';
-import type { IsoDate } from '../../core/time';
+import { instantAt, type IsoDate } from '../../core/time';
 import { acisReply, type WireStation } from '../../dev/sources/acis/wire';
+import { sourceOf } from '../../dev/sources/catalog';
+import { sampleFetch } from '../../dev/sources/sampleFetch';
+import { DENVER, SPRINGFIELD, testPlace } from './places';
 import { sampleText } from './samples';
 import { testServices } from './services';
 
@@ -19,6 +22,15 @@ const SITES = {
   phoenix_az: { name: 'PHOENIX AP', sid: 'PHX 3', lat: 33.428, lon: -112.004, elevation: 1113, thread: 'Phoenix Area' },
   fort_collins_co: { name: 'FORT COLLINS', sid: '053005 2', lat: 40.576, lon: -105.086, elevation: 5004, thread: null },
   dillon_co: { name: 'DILLON 1 E', sid: '052281 2', lat: 39.626, lon: -106.035, elevation: 9065, thread: null },
+};
+
+const TOWNS = {
+  central_park_ny: testPlace('New York, NY', 40.7128, -74.006, 'America/New_York'),
+  springfield_il: SPRINGFIELD,
+  denver_co: DENVER,
+  lihue_hi: testPlace('Lihue, HI', 21.9811, -159.3711, 'Pacific/Honolulu'),
+  anchorage_ak: testPlace('Anchorage, AK', 61.2181, -149.9003, 'America/Anchorage'),
+  dillon_co: testPlace('Dillon, CO', 39.6303, -106.0434, 'America/Denver'),
 };
 
 export type SampleSite = keyof typeof SITES;
@@ -77,4 +89,16 @@ export async function sampleHistory(site: SampleSite, until = dailyRows(site).at
       published: await fetchNormals(context, id),
     }),
   );
+}
+
+/** A visit to Climate in live mode, on the morning after the record ends, with a sample forecast. */
+export function climateVisit(site: keyof typeof TOWNS, others: WireStation[] = []) {
+  const place = TOWNS[site];
+  const stations = sampleStations(site);
+  const now = instantAt(dateOf(stations[0]!.days.to + 1), place.timeZone, 10);
+  const acis = acisServing([...stations, ...others]);
+  const weather = sampleFetch({ now: () => now, scenario: 'fair' });
+  const live: Fetch = (url, options) =>
+    (sourceOf(url) === 'climate' ? acis : weather)(url, options);
+  return { path: '/nerd/climate', places: [place], now, live };
 }

@@ -35,8 +35,8 @@ export function Readout({ x, reading }: { x: number; reading: ChartReading }) {
     <View style={[StyleSheet.absoluteFill, styles.overlay, isLeft && styles.reversed]}>
       <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Rule x={x} color={colors.muted} />
-        {reading.lines.map(({ label, y = null, color = colors.heading }) => (
-          <Dots key={label} points={[{ x, y }]} color={color} radius={5} />
+        {reading.lines.map(({ y = null, color = colors.heading }, index) => (
+          <Dots key={index} points={[{ x, y }]} color={color} radius={5} />
         ))}
       </Svg>
       {/* It gives way when the label would otherwise leave the chart. */}
@@ -45,8 +45,8 @@ export function Readout({ x, reading }: { x: number; reading: ChartReading }) {
         <Text variant="label" maxFontSizeMultiplier={MAX_SCALE}>
           {reading.title}
         </Text>
-        {reading.lines.map(({ label, text, color }) => (
-          <View key={label} style={styles.line}>
+        {reading.lines.map(({ label, text, color }, index) => (
+          <View key={index} style={styles.line}>
             {color !== undefined && <Swatch color={color} shape="dot" />}
             <Text variant="caption" maxFontSizeMultiplier={MAX_SCALE} style={styles.name}>
               {label}

@@ -47,4 +47,11 @@ export const NERD_TOOLS: NerdTool[] = [
     label: 'Scorecard',
     hint: 'How the past week’s forecasts did',
   },
+  {
+    group: 'Observed',
+    route: '/nerd/climate',
+    icon: 'calendar',
+    label: 'Climate',
+    hint: 'Is this normal? Records, trends and any past day',
+  },
 ];

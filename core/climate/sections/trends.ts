@@ -1,7 +1,7 @@
 /** The figures of the Trends section: yearly means and counts of days, each with its trend. */
-import { mean, sum } from 'd3-array';
+import { mean } from 'd3-array';
 import type { SlicedWork } from '../../slices';
-import { allIn, MONTHS, monthSpan, upTo, yearOf, yearSpan } from '../calendar';
+import { allIn, MONTHS, monthSpan, upTo, yearOf, yearSpan, type Span } from '../calendar';
 import { countDays } from '../dayKinds';
 import type { History } from '../history';
 import { yearIn } from '../months';
@@ -16,6 +16,7 @@ export type CountedKind = (typeof COUNTED_KINDS)[number];
 export interface YearlySeries {
   /** Every year that has ended, complete or not. */
   years: (Summary & { year: number })[];
+  span: Span;
   complete: Dated[];
   /** Of the complete years. */
   average: number | null;
@@ -33,15 +34,22 @@ function countInYear(record: DailyRecord, kind: CountedKind, year: number): Summ
 }
 
 function* seriesOf(history: History, inYear: (year: number) => Summary): SlicedWork<YearlySeries> {
+  const span = upTo(yearOf(history.lastDay + 1) - 1, history.years);
   const years = [];
-  for (const year of allIn(upTo(yearOf(history.lastDay + 1) - 1, history.years))) {
+  for (const year of allIn(span)) {
     years.push({ ...inYear(year), year });
     yield;
   }
   const complete = years
     .filter(({ isComplete }) => isComplete)
     .map(({ year, value }) => ({ when: year, value: value! }));
-  return { years, complete, average: mean(valuesOf(complete)) ?? null, trend: trendOf(complete) };
+  return {
+    years,
+    span,
+    complete,
+    average: mean(valuesOf(complete)) ?? null,
+    trend: trendOf(complete),
+  };
 }
 
 export function* trendFigures(history: History): SlicedWork<TrendFigures> {
@@ -54,5 +62,3 @@ export function* trendFigures(history: History): SlicedWork<TrendFigures> {
     wet: yield* counts('wet'),
   };
 }
-
-export const daysCounted = ({ years }: YearlySeries) => sum(years, ({ value }) => value);

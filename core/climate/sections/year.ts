@@ -33,8 +33,16 @@ export interface DayExtreme {
   isRecord: boolean;
 }
 
+interface Degrees {
+  from: number;
+  to: number;
+}
+
 export interface YearDay extends Record<Temperature, DayExtreme> {
   day: Day;
+  /** The parts of the day's range that lie outside the normal one. */
+  above: Degrees | null;
+  below: Degrees | null;
 }
 
 export interface DegreeDaySeason extends Summary {
@@ -86,6 +94,16 @@ function* recordsBefore(
   return best.map((code) => (Number.isFinite(code) ? code : null));
 }
 
+function pastNormal(
+  { value, normal }: DayExtreme,
+  { value: other }: DayExtreme,
+  sign: number,
+): Degrees | null {
+  if (value === null || other === null || normal === null || sign * (value - normal) <= 0)
+    return null;
+  return { from: sign * (other - normal) > 0 ? other : normal, to: value };
+}
+
 function* daysOfYear(history: History, year: number): SlicedWork<YearDay[]> {
   const records = {
     high: yield* recordsBefore(history, 'high', year),
@@ -101,7 +119,8 @@ function* daysOfYear(history: History, year: number): SlicedWork<YearDay[]> {
         keepsRecords && value !== null && record !== null && sign * (value - record) >= 0;
       return { value, normal: history.normals[element]?.bySlot[slot] ?? null, record, isRecord };
     };
-    return { day, high: extreme('high', 1), low: extreme('low', -1) };
+    const [high, low] = [extreme('high', 1), extreme('low', -1)];
+    return { day, high, low, above: pastNormal(high, low, 1), below: pastNormal(low, high, -1) };
   });
 }
 
