@@ -106,12 +106,13 @@ export const SKY_PAINT = {
   sun: '#FFC21A',
   moon: '#E9C869',
   cloud: '#B7C3D1',
-  cloudOnSky: '#EEF3F8',
   backCloud: '#8FA0B3',
   rain: '#35B4E6',
   snow: '#8DB8F2',
   lightning: '#F5A623',
 } as const;
+
+export const PAINT_ON_SKY = { ...SKY_PAINT, cloud: '#EEF3F8' } as const;
 
 /** The hill on the first screen, from its foot up. */
 export const HILL_TERRACES = [

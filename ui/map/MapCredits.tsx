@@ -1,28 +1,11 @@
 /** The credits that must stand on the map once its terrain is there. Settings has them in full. */
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
+import { MAP_CREDITS } from '../../core/map/mapCredits';
 import { terrainProvider } from '../../core/sources/terrain';
 import { useServices } from '../../state/services';
 import { FONT, RADIUS, SPACE, TOUCH_SIZE, useTheme } from '../../theme';
 import { Touchable } from '../Touchable';
 import { SmallLabel } from './SmallLabel';
-
-/** The smaller lakes are OpenStreetMap's, whoever provides the terrain. */
-const OPEN_STREET_MAP = { text: '© OpenStreetMap', url: 'https://www.openstreetmap.org/copyright' };
-
-const CREDITS = {
-  mapbox: [
-    { text: '© Mapbox', url: 'https://www.mapbox.com/about/maps/' },
-    OPEN_STREET_MAP,
-    { text: 'Improve this map', url: 'https://www.mapbox.com/map-feedback/' },
-  ],
-  public: [
-    {
-      text: 'Terrain: Mapzen, USGS',
-      url: 'https://github.com/tilezen/joerd/blob/master/docs/attribution.md',
-    },
-    OPEN_STREET_MAP,
-  ],
-};
 
 export function MapCredits({ isLoading }: { isLoading: boolean }) {
   const services = useServices();
@@ -42,7 +25,7 @@ export function MapCredits({ isLoading }: { isLoading: boolean }) {
         <Image alt="Mapbox" source={require('../../assets/mapbox/logo.png')} style={styles.logo} />
       )}
       <View style={styles.links}>
-        {CREDITS[provider].map(({ text, url }) => (
+        {MAP_CREDITS[provider].map(({ text, url }) => (
           <Touchable
             key={url}
             role="link"
