@@ -1,8 +1,96 @@
 import type { ExpoConfig } from 'expo/config';
+import { withInfoPlist, type ConfigPlugin } from 'expo/config-plugins';
+import type { Widget as AndroidWidget } from 'react-native-android-widget';
+import type { WidgetKind } from './core/widgets/types';
 import { version } from './package.json';
+import type { ReadingSlot } from './targets/ios/props';
 
 const BUNDLE_ID = 'app.plainair';
 const ICON_GROUND = '#0B6E6B';
+
+/** The app fills in the list of places or readings. Until the user picks one, the widget follows the app. */
+const widgetOption = (title: string, name: string) => ({
+  title,
+  type: 'enum',
+  dynamic: true,
+  values: [{ name, value: 'app' }],
+  default: 'app',
+});
+
+const READING_OPTIONS = {
+  first: widgetOption('First reading', 'As in Settings'),
+  second: widgetOption('Second reading', 'As in Settings'),
+  third: widgetOption('Third reading', 'As in Settings'),
+  fourth: widgetOption('Fourth reading', 'As in Settings'),
+} satisfies Record<ReadingSlot, object>;
+
+const WIDGETS = Object.entries({
+  Now: {
+    label: 'Now',
+    description: 'The temperature, and the forecast in one sentence.',
+    families: ['systemSmall', 'systemMedium', 'accessoryCircular', 'accessoryRectangular'],
+  },
+  RainSoon: {
+    label: 'Rain soon',
+    description: 'When the next rain or snow is due.',
+    families: ['systemSmall', 'systemMedium'],
+  },
+  StateMap: {
+    label: 'State map',
+    description: 'Your state in 3D, with the newest radar.',
+    families: ['systemMedium', 'systemLarge'],
+  },
+  NerdBoard: {
+    label: 'Nerd board',
+    description: 'Four readings that you pick.',
+    families: ['systemSmall', 'systemMedium'],
+  },
+} satisfies Record<WidgetKind, object>);
+
+const iosWidgets = WIDGETS.map(([name, { label, description, families }]) => ({
+  name,
+  displayName: label,
+  description,
+  ios: {
+    supportedFamilies: families,
+    contentMarginsDisabled: name === 'StateMap',
+    initialLayout: './targets/ios/widgets.ts',
+    configuration: {
+      title: label,
+      parameters: {
+        place: widgetOption('Place', 'Active place'),
+        ...(name === 'NerdBoard' && READING_OPTIONS),
+      },
+    },
+  },
+}));
+
+const androidWidgets = WIDGETS.map(([name, { label, description }]): AndroidWidget => ({
+  name,
+  label,
+  description,
+  minWidth: name === 'StateMap' ? '250dp' : '140dp',
+  minHeight: '140dp',
+  targetCellWidth: name === 'StateMap' ? 4 : 2,
+  targetCellHeight: 2,
+  resizeMode: 'horizontal|vertical',
+  widgetFeatures: 'reconfigurable|configuration_optional',
+  updatePeriodMillis: 30 * 60_000,
+}));
+
+const usedApi = (category: string, ...reasons: string[]) => ({
+  NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+  NSPrivacyAccessedAPITypeReasons: reasons,
+});
+
+/** expo-widgets always declares Live Activities, and expo-task-manager background fetch. We use neither. */
+const withoutUnusedAbilities: ConfigPlugin = (base) =>
+  withInfoPlist(base, (mod) => {
+    delete mod.modResults.NSSupportsLiveActivities;
+    delete mod.modResults.NSSupportsLiveActivitiesFrequentUpdates;
+    mod.modResults.UIBackgroundModes = ['processing'];
+    return mod;
+  });
 
 const config: ExpoConfig = {
   name: 'Plainair',
@@ -16,6 +104,18 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: BUNDLE_ID,
     config: { usesNonExemptEncryption: false },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: [],
+      // Apple's codes for the app's own data, its app group's, timing, and checking for room.
+      NSPrivacyAccessedAPITypes: [
+        usedApi('UserDefaults', 'CA92.1', '1C8F.1'),
+        usedApi('FileTimestamp', 'C617.1'),
+        usedApi('SystemBootTime', '35F9.1'),
+        usedApi('DiskSpace', 'E174.1'),
+      ],
+    },
   },
   android: {
     package: BUNDLE_ID,
@@ -28,6 +128,7 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.ACCESS_WIFI_STATE',
     ],
   },
   plugins: [
@@ -53,7 +154,17 @@ const config: ExpoConfig = {
       },
     ],
     '@maplibre/maplibre-react-native',
+    'expo-background-task',
+    [
+      'expo-widgets',
+      {
+        bundleIdentifier: `${BUNDLE_ID}.widgets`,
+        groupIdentifier: `group.${BUNDLE_ID}`,
+        widgets: iosWidgets,
+      },
+    ],
+    ['react-native-android-widget', { widgets: androidWidgets }],
   ],
 };
 
-export default config;
+export default withoutUnusedAbilities(config);

@@ -3,7 +3,7 @@ const expo = require('eslint-config-expo/flat');
 
 /** What each part of the app may import, besides itself. */
 const MAY_IMPORT = {
-  'index.ts': ['platform', 'targets', 'start.tsx'],
+  'index.ts': ['platform', 'targets', 'ui', 'start.tsx'],
   'start.tsx': ['state'],
   app: ['ui', 'state', 'theme'],
   ui: ['state', 'theme', 'core'],

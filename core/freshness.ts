@@ -5,7 +5,7 @@ import { formatStamp } from './time';
 export const UNAVAILABLE = 'Data unavailable right now';
 export const NO_CONNECTION = 'No connection';
 
-const STALE_AFTER_MIN = 90;
+export const STALE_AFTER_MIN = 90;
 
 export interface FreshnessInput {
   entry: Pick<CacheEntry<unknown>, 'fetchedAt' | 'ttlMin'>;

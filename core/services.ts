@@ -5,7 +5,9 @@
 import type { ComponentType } from 'react';
 import type { LatLon } from './geo';
 import type { MapViewProps } from './map/scene';
+import type { Observable } from './observable';
 import type { Units } from './quantities';
+import type { MapShot, WidgetSurface } from './widgets/types';
 
 export interface HttpOptions {
   method: 'GET' | 'POST';
@@ -83,6 +85,20 @@ export interface Device {
   haptic(kind: 'selection' | 'impact'): void;
 }
 
+export interface WidgetHost {
+  /** While this is false, the app does no widget work. */
+  isOn: Observable<boolean>;
+  /** Loads the platform's widget code. */
+  surface(): Promise<WidgetSurface>;
+  /** Asks the system to run the background task from now on. */
+  scheduleRefills(): Promise<void>;
+  canSnapMap(): boolean;
+  /** Gives a PNG as a data URL. */
+  snapMap(shot: MapShot): Promise<string>;
+  /** Puts such a PNG where widgets can read it, in place of any of that name, and gives its address. */
+  keepPicture(name: string, png: string): Promise<string>;
+}
+
 /** What works with no screen mounted. */
 export interface DataServices {
   fetch: Fetch;
@@ -96,7 +112,12 @@ export interface DataServices {
   mapboxToken: string | null;
 }
 
-export interface Services extends DataServices {
+/** All that the background task is given. The device's location is not among it. */
+export interface WidgetServices extends DataServices {
+  widgets: WidgetHost;
+}
+
+export interface Services extends WidgetServices {
   locator: DeviceLocator;
   geocoder: Geocoder;
   /** Fills its parent with a scene. It may suspend while its renderer loads. */

@@ -5,6 +5,9 @@ import { oncePer } from './oncePer';
 import type { Units } from './quantities';
 import type { DataServices } from './services';
 import { UserData } from './storage/userData';
+import { DEFAULT_READINGS, isFullBoard, READINGS } from './widgets/readings';
+
+export const boardSchema = z.array(z.enum(READINGS)).check(z.refine(isFullBoard));
 
 const settingsSchema = (localeUnits: Units) =>
   z.object({
@@ -13,6 +16,7 @@ const settingsSchema = (localeUnits: Units) =>
     appearance: z.catch(z.enum(['light', 'dark', 'system']), 'system'),
     activePlaceId: z.catch(z.nullable(z.string()), null),
     locationMode: z.catch(z.enum(['device', 'manual']), 'manual'),
+    nerdReadings: z.catch(boardSchema, DEFAULT_READINGS),
     disclaimerAccepted: z.catch(z.boolean(), false),
     mapLayers: z.catch(z.array(z.enum(MAP_LAYERS)), ['radar']),
   });

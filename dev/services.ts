@@ -5,6 +5,7 @@ import { version } from '../package.json';
 import { dropCacheOfOtherWorlds, files, store } from './device/browserStorage';
 import { sampleGeocoder, sampleLocator } from './device/sampleLocation';
 import { changeOptions, isLive, options } from './options';
+import { widgets } from './widgets/host';
 
 const now = () => Date.now();
 const liveFetch: Fetch = (url, init) => fetch(url, init);
@@ -50,5 +51,6 @@ export function previewServices(): Services {
     locator: sampleLocator(() => options.get().isLocationGranted),
     geocoder: sampleGeocoder,
     MapView: lazy(() => import('./map/BrowserMap')),
+    widgets,
   };
 }

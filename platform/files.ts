@@ -4,6 +4,19 @@ import type { FileStore } from '../core/services';
 
 const folder = new Directory(Paths.cache, 'plainair');
 
+/** Moves the file into place once it is whole, so that a stop in the middle leaves the old one. */
+export async function writeWhole(
+  parent: Directory,
+  name: string,
+  ...content: Parameters<File['write']>
+) {
+  parent.create({ idempotent: true });
+  const [draft, file] = [new File(parent, `${name}.draft`), new File(parent, name)];
+  await draft.write(...content);
+  await draft.move(file, { overwrite: true });
+  return file.uri;
+}
+
 export const files: FileStore = {
   async read(name) {
     const file = new File(folder, name);
@@ -11,11 +24,7 @@ export const files: FileStore = {
   },
 
   async write(name, content) {
-    folder.create({ idempotent: true });
-    // Moved into place once whole, so that a stop in the middle leaves the old file.
-    const draft = new File(folder, `${name}.draft`);
-    await draft.write(content);
-    await draft.move(new File(folder, name), { overwrite: true });
+    await writeWhole(folder, name, content);
   },
 
   async remove(name) {

@@ -2,20 +2,26 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { lazy } from 'react';
 import type { Services } from '../core/services';
+import type { WidgetSurface } from '../core/widgets/types';
 import { device } from './device';
 import { files } from './files';
 import { geocoder, locator } from './location';
 import { identifiedFetch, watchConnectivity } from './network';
+import { widgetHost } from './widgets';
 
-export const phoneServices = (): Services => ({
-  fetch: identifiedFetch,
-  now: () => Date.now(),
-  connectivity: watchConnectivity(),
-  store: AsyncStorage,
-  files,
-  device,
-  mapboxToken: process.env.EXPO_PUBLIC_MAPBOX_TOKEN || null,
-  locator,
-  geocoder,
-  MapView: lazy(() => import('./NativeMap')),
-});
+export function phoneServices(loadWidgets: (services: Services) => Promise<WidgetSurface>) {
+  const services: Services = {
+    fetch: identifiedFetch,
+    now: () => Date.now(),
+    connectivity: watchConnectivity(),
+    store: AsyncStorage,
+    files,
+    device,
+    mapboxToken: process.env.EXPO_PUBLIC_MAPBOX_TOKEN || null,
+    locator,
+    geocoder,
+    MapView: lazy(() => import('./NativeMap')),
+    widgets: widgetHost(() => loadWidgets(services)),
+  };
+  return services;
+}

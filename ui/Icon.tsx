@@ -27,6 +27,7 @@ import { PauseIcon } from 'phosphor-react-native/src/icons/Pause';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import { RulerIcon } from 'phosphor-react-native/src/icons/Ruler';
+import { SquaresFourIcon } from 'phosphor-react-native/src/icons/SquaresFour';
 import { StackIcon } from 'phosphor-react-native/src/icons/Stack';
 import { SunHorizonIcon } from 'phosphor-react-native/src/icons/SunHorizon';
 import { TargetIcon } from 'phosphor-react-native/src/icons/Target';
@@ -43,6 +44,7 @@ import { useTheme, type Colors } from '../theme';
 const ICONS = {
   airport: AirplaneTiltIcon,
   back: CaretLeftIcon,
+  board: SquaresFourIcon,
   calendar: CalendarBlankIcon,
   check: CheckIcon,
   clock: ClockIcon,

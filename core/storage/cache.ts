@@ -2,7 +2,7 @@
  * The one cache for every source: react-query, persisted per query. Screens observe a resource
  * through `queryOptions`; loaders and the background task await one through `get`.
  */
-import { QueryClient, queryOptions } from '@tanstack/react-query';
+import { hashKey, QueryClient, queryOptions } from '@tanstack/react-query';
 import { experimental_createQueryPersister as createQueryPersister } from '@tanstack/react-query-persist-client';
 import { oncePer } from '../oncePer';
 import type { DataServices } from '../services';
@@ -97,6 +97,15 @@ export class Cache {
     const known = this.client.getQueryData(options.queryKey) ?? (await this.client.query(options));
     if (isFresh(known, this.services.now())) return known;
     return this.client.query(options).catch(() => known);
+  }
+
+  /** The last good entry, however old, with no load. */
+  async peek<T>(resource: Resource<T>): Promise<CacheEntry<T> | null> {
+    const { queryKey } = this.queryOptions(resource);
+    const inMemory = this.client.getQueryData(queryKey);
+    return (
+      inMemory ?? (await this.persister.retrieveQuery<CacheEntry<T>>(hashKey(queryKey))) ?? null
+    );
   }
 
   /** Loads again an entry that `get` gave and that turned out to be wrong. */

@@ -5,6 +5,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { BASE_STYLE, ZOOM_LIMITS } from '../../core/map/baseStyle';
 import type { MapViewProps, ScreenPoint } from '../../core/map/scene';
 import { fromPosition, toPosition } from '../../core/map/stage';
+import type { MapShot } from '../../core/widgets/types';
 import { drawScene } from './drawScene';
 import { watchPresses } from './watchPresses';
 
@@ -57,4 +58,26 @@ export default function BrowserMap(props: MapViewProps) {
   }, [map, view]);
 
   return <div ref={container} style={{ position: 'absolute', inset: 0 }} />;
+}
+
+/** A still picture for the State map widget, as MapLibre's snapshotter makes on a phone. */
+export async function snapMap({ style, width, height, ...camera }: MapShot): Promise<string> {
+  const container = document.body.appendChild(document.createElement('div'));
+  container.style.cssText = `position: fixed; visibility: hidden; width: ${width}px; height: ${height}px`;
+  const map = new GlMap({
+    ...camera,
+    container,
+    style: style as StyleSpecification,
+    pixelRatio: 2,
+    interactive: false,
+    attributionControl: false,
+    canvasContextAttributes: { antialias: true, preserveDrawingBuffer: true },
+  });
+  try {
+    await map.once('idle');
+    return map.getCanvas().toDataURL();
+  } finally {
+    map.remove();
+    container.remove();
+  }
 }

@@ -1,13 +1,16 @@
 /** Switches for the preview's stand-ins. It sits beside the phone, or behind a tag in a narrow window. */
-import { useState, useSyncExternalStore } from 'react';
+import { lazy, Suspense, useState, useSyncExternalStore } from 'react';
 import { createRoot } from 'react-dom/client';
 import { eraseEverything } from '../device/browserStorage';
 import { changeOptions, isLive, options, setLive } from '../options';
 import { SAMPLE_SOURCES, SOURCE_IDS } from '../sources/catalog';
 import type { Fault } from '../sources/sampleFetch';
+import { widgets } from '../widgets/host';
 import { SCENARIOS, type ScenarioId } from '../world/scenarios';
 import { eraseScorecard, fillPastWeek } from './scorecard';
 import './preview.css';
+
+const WidgetPreviews = lazy(() => import('../widgets/WidgetPreviews'));
 
 const FAULT_LABELS = [
   ['', 'Answers'],
@@ -26,6 +29,7 @@ function DevPanel() {
     options.subscribe,
     options.get,
   );
+  const showsWidgets = useSyncExternalStore(widgets.isOn.subscribe, widgets.isOn.get);
   return (
     <>
       <button className="tag" aria-expanded={isOpen} onClick={() => setIsOpen(!isOpen)}>
@@ -62,6 +66,15 @@ function DevPanel() {
             isOn={isLocationGranted}
             onChange={(on) => changeOptions({ isLocationGranted: on })}
           />
+        </fieldset>
+        <fieldset>
+          <legend>Widgets</legend>
+          <Switch
+            label="Show widgets"
+            isOn={showsWidgets}
+            onChange={(on) => widgets.isOn.set(on)}
+          />
+          <Suspense>{showsWidgets && <WidgetPreviews />}</Suspense>
         </fieldset>
         <fieldset disabled={isLive}>
           <legend>Failing sources</legend>

@@ -89,6 +89,50 @@ aside {
   gap: 6px;
 }
 
+.wallpaper {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: center;
+  gap: 16px 22px;
+  margin-top: 8px;
+  padding: 16px 0;
+  border-radius: 24px;
+  background: #5f8490;
+  font-family: -apple-system, BlinkMacSystemFont, Arial, sans-serif;
+  line-height: 1.2;
+}
+
+.wallpaper.dark {
+  background: #05090a;
+}
+
+.wallpaper figure {
+  flex: none;
+  margin: 0;
+  cursor: pointer;
+}
+
+.wallpaper [class*='system'] > div {
+  border-radius: 22px;
+}
+
+/* The margins that iOS adds, unless app.config.ts turns them off. */
+.wallpaper [class*='system']:not(.StateMap) > div {
+  padding: 16px !important;
+}
+
+.one-line {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: pre;
+}
+
+.many-lines {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+}
+
 @media (min-width: 860px) {
   body {
     display: flex;

@@ -1,6 +1,13 @@
 /** In-memory services, for logic tests, screen tests and benchmarks. */
 import { Observable } from '../../core/observable';
-import type { Fetch, FileStore, KeyValueStore, Services } from '../../core/services';
+import type { Fetch, FileStore, KeyValueStore, Services, WidgetHost } from '../../core/services';
+import type {
+  MapShot,
+  PlacedWidget,
+  WidgetFeed,
+  WidgetKind,
+  WidgetSurface,
+} from '../../core/widgets/types';
 import { reply } from '../../dev/sources/reply';
 
 export { reply };
@@ -45,6 +52,31 @@ export function recording(answer: Fetch) {
   return { fetch, urls };
 }
 
+/** A widget host that keeps what it is given. `placed` is null where the platform cannot tell. */
+export function memoryWidgets({ isOn = true, placed = null as PlacedWidget[] | null } = {}) {
+  const feeds: Partial<Record<WidgetKind, WidgetFeed>> = {};
+  const shots: MapShot[] = [];
+  const pictures = new Map<string, string>();
+  const surface: WidgetSurface = {
+    publish: async (feed) => void (feeds[feed.kind] = feed),
+    placed: async () => placed,
+    grounds: { light: '#FFFFFF', dark: '#000000' },
+    pictureFolder: 'file:///widgets/',
+  };
+  const host: WidgetHost = {
+    isOn: new Observable(isOn),
+    surface: async () => surface,
+    scheduleRefills: async () => undefined,
+    canSnapMap: () => true,
+    snapMap: async (shot) => `picture ${shots.push(shot)}`,
+    async keepPicture(name, png) {
+      pictures.set(name, png);
+      return `${surface.pictureFolder}${name}.png`;
+    },
+  };
+  return { ...host, feeds, shots, pictures };
+}
+
 export function testServices(overrides: Partial<Services> = {}) {
   return {
     fetch: async () => reply('', 404),
@@ -68,6 +100,7 @@ export function testServices(overrides: Partial<Services> = {}) {
     },
     geocoder: { search: async () => [] },
     MapView: () => null,
+    widgets: memoryWidgets({ isOn: false }),
     ...overrides,
   } satisfies Partial<Services>;
 }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { DISCLAIMER, WARNING_CHANNELS } from '../../core/credits';
+import { QUANTITIES } from '../../core/quantities';
 import { useLocate } from '../../state/location';
 import { useServices } from '../../state/services';
 import { useChangeSettings, useSettings } from '../../state/userData';
@@ -54,6 +55,12 @@ export function SettingsScreen() {
           options={{ light: 'Light', dark: 'Dark', system: 'System' }}
           value={settings.appearance}
           onChange={(appearance) => change({ appearance })}
+        />
+        <ListRow
+          icon="board"
+          label="Nerd board"
+          hint={settings.nerdReadings.map((id) => QUANTITIES[id].name).join(', ')}
+          onPress={() => router.push('/board')}
         />
       </RowGroup>
       <RowGroup>

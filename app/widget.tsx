@@ -1,0 +1,1 @@
+export { WidgetLanding as default } from '../ui/widgets/WidgetLanding';
