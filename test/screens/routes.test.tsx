@@ -12,6 +12,8 @@ test.each([
   ['/nerd/stations/KSPN', 'Airport forecast'],
   ['/places', 'Saved'],
   ['/settings', 'Detail level'],
+  ['/board', '4 of 4 picked'],
+  ['/widget?kind=Now&place=gone', 'Next 24 hours'],
   ['/sources', 'National Weather Service'],
   ['/welcome', 'Use my location'],
 ])('%s renders', async (path, text) => {
