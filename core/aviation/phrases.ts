@@ -1,5 +1,6 @@
 /** Coded figures and times as they read in a sentence, in the reader's units and zone. */
 import { compassPoint } from '../geo';
+import { oncePer } from '../oncePer';
 import {
   formatNumber,
   formatValue,
@@ -70,15 +71,24 @@ export function clockTime({ time, zone }: Context, digits: string): string | nul
   return instant === null ? null : formatClock(instant, zone);
 }
 
-/** "Thu 3 pm" or "Thu 3:40 pm", from "DDHH" or "DDHHMM". */
-export function dayAndTime({ time, zone }: Context, digits: string, day = 'ddd'): string | null {
+function formatDayTime({ time, zone }: Context, digits: string, day: string): string | null {
   const instant = dayTime(digits, time);
   return instant === null ? null : formatInstant(instant, zone, `${day} h:mm a`).replace(':00', '');
 }
 
-/** "Thu, May 7, 3 pm" */
+/** "Thu, May 7, 3 pm", from "DDHH" or "DDHHMM". */
 export const dateAndTime = (context: Context, digits: string) =>
-  dayAndTime(context, digits, 'ddd, MMM D,');
+  formatDayTime(context, digits, 'ddd, MMM D,');
+
+/** A TAF's lines and titles need most times thrice, and wording one is the slowest step. */
+const wordedTimes = oncePer((_: Context) => new Map<string, string | null>());
+
+/** "Thu 3 pm" or "Thu 3:40 pm" */
+export function dayAndTime(context: Context, digits: string): string | null {
+  const worded = wordedTimes(context);
+  if (!worded.has(digits)) worded.set(digits, formatDayTime(context, digits, 'ddd'));
+  return worded.get(digits) ?? null;
+}
 
 /** "Thu 3 pm to 7 pm", or "Thu 3 pm to Fri 1 am". */
 export function timeSpan(context: Context, from: string, to: string): string | null {
