@@ -28,15 +28,15 @@ const tafSchema = z.object({
   remarks: z.nullish(z.string()),
 });
 
-/** "No data" is an empty body. One airport's faulty row does not cost the others theirs. */
+/** "No data" is a 204. One airport's faulty row does not cost the others theirs. */
 function requestRows<T>(context: RequestContext, query: string, schema: z.ZodMiniType<T>) {
   const read = asText((text) => {
-    const rows = text.trim() === '' ? [] : z.array(z.unknown()).parse(JSON.parse(text));
+    const rows = z.array(z.unknown()).parse(JSON.parse(text));
     const sound = rows.flatMap((row) => schema.safeParse(row).data ?? []);
     if (rows.length > 0 && sound.length === 0) throw new Error('No row has the expected shape');
     return sound;
   });
-  return request(context, { url: `${API}/${query}&format=json`, read });
+  return request(context, { url: `${API}/${query}&format=json`, read, noContent: [] });
 }
 
 /** Rows come in any order, and an airport can have several. */

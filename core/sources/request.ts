@@ -39,6 +39,8 @@ type BodyReader<T> = (reply: HttpReply) => Promise<{ size: number; parse(): T | 
 export interface SourceRequest<T> {
   url: string;
   read: BodyReader<T>;
+  /** What a 204 means, for a service that sends one. An empty 200 is always a failure. */
+  noContent?: T;
   accept?: string;
   /** Sent as JSON in a POST. */
   body?: object;
@@ -99,7 +101,7 @@ async function attempt<T>({ services, signal }: RequestContext, source: SourceRe
 
 async function download<T>(
   { fetch }: RequestContext['services'],
-  { url, read, accept, body, maxBytes = DEFAULT_MAX_BYTES }: SourceRequest<T>,
+  { url, read, noContent, accept, body, maxBytes = DEFAULT_MAX_BYTES }: SourceRequest<T>,
   signal: AbortSignal,
 ) {
   const reply = await fetch(url, {
@@ -114,6 +116,7 @@ async function download<T>(
   if (reply.status < 200 || reply.status > 299) {
     throw new SourceError('status', `Status ${reply.status}`, reply.status);
   }
+  if (reply.status === 204 && noContent) return { size: 0, parse: () => noContent };
   const checkSize = (size: number) => {
     if (size > maxBytes) throw new SourceError('tooLarge', `The reply is over ${maxBytes} bytes`);
   };
@@ -147,5 +150,6 @@ export async function withDeadline<T>(
 
 function asSourceError(kind: FailureKind, error: unknown): SourceError {
   if (error instanceof SourceError) return error;
-  return new SourceError(kind, error instanceof Error ? error.message : String(error));
+  const message = error instanceof Error ? error.message : String(error);
+  return Object.assign(new SourceError(kind, message), { cause: error });
 }
