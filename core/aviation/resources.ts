@@ -28,7 +28,10 @@ function boxesAround({ lat, lon }: LatLon, miles: number): Box[] {
 }
 
 /** The nearest first. One in a corner of the box is left out: a nearer one may lie past an edge. */
-const airportsResource = (point: LatLon, reach: number): Resource<Omit<Station, 'metar'>[]> => ({
+export const airportsResource = (
+  point: LatLon,
+  reach: number,
+): Resource<Omit<Station, 'metar'>[]> => ({
   key: `airports/${pointKey(point)}/${reach}`,
   ttlMin: (airports) => (airports.length > 0 ? AIRPORTS_TTL_MIN : REPORTS_TTL_MIN),
   async load(context) {

@@ -29,6 +29,8 @@ export function testPlace(
 export const SPRINGFIELD = testPlace('Springfield, IL', 39.8017, -89.6437, 'America/Chicago');
 export const DENVER = testPlace('Denver, CO', 39.7392, -104.9847, 'America/Denver');
 export const NORTON = testPlace('Norton, MA', 41.9668, -71.187, 'America/New_York');
+/** In a small state, whose map is quick to make. */
+export const DOVER = testPlace('Dover, DE', 39.1582, -75.5244, 'America/New_York');
 
 /** The store's items for someone who is past first launch. */
 export function storedUser(places: Place[], settings: Partial<Settings> = {}) {

@@ -1,6 +1,13 @@
 /** In-memory services, for logic tests, screen tests and benchmarks. */
 import { Observable } from '../../core/observable';
-import type { Fetch, FileStore, KeyValueStore, Services, WidgetHost } from '../../core/services';
+import type {
+  Fetch,
+  FileStore,
+  HttpReply,
+  KeyValueStore,
+  Services,
+  WidgetHost,
+} from '../../core/services';
 import type {
   MapShot,
   PlacedWidget,
@@ -50,6 +57,16 @@ export function recording(answer: Fetch) {
     return answer(url, options);
   };
   return { fetch, urls };
+}
+
+/** Wraps a fetch so that it works out each reply once, since sample pictures are slow to paint. */
+export function remembering(answer: Fetch): Fetch {
+  const replies = new Map<string, HttpReply>();
+  return async (url, options) => {
+    const key = `${url} ${options.body}`;
+    if (!replies.has(key)) replies.set(key, await answer(url, options));
+    return replies.get(key)!;
+  };
 }
 
 /** A widget host that keeps what it is given. `placed` is null where the platform cannot tell. */
