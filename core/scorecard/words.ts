@@ -43,8 +43,10 @@ export function meanWords({ scored, meanAbsoluteError, daysCounted }: ScoreTable
   };
 }
 
-export const stationWords = ({ id, name, miles }: ScoreStation, units: Units) =>
-  `Observed at ${name} (${id}), ${formatValue('distance', miles, units, { decimals: miles < 1 ? 1 : 0 })} away`;
+export function stationWords({ id, name, miles }: ScoreStation, units: Units): string {
+  const distance = formatValue('distance', miles, units, { decimals: miles < 1 ? 1 : 0 });
+  return `Observed ${distance} away, at ${name}\u00A0(${id})`;
+}
 
 export function waitingWords(firstDate: IsoDate, today: IsoDate) {
   const isToday = firstDate === today;

@@ -2,7 +2,15 @@
 import { getMoonIllumination, getTimes } from 'suncalc';
 import type { Place } from '../places/place';
 import { DASH } from '../quantities';
-import { addDays, formatClock, formatDate, instantAt, localDate, type IsoDate } from '../time';
+import {
+  addDays,
+  formatClock,
+  formatDate,
+  instantAt,
+  localDate,
+  MINUTE_MS,
+  type IsoDate,
+} from '../time';
 import type { AstroDay, UvHour } from './types';
 
 const QUARTERS = ['New moon', 'First quarter', 'Full moon', 'Last quarter'];
@@ -35,30 +43,33 @@ export function moonPhaseName(date: IsoDate, zone: string): string {
   return opening === closing ? AFTER_QUARTERS[opening]! : QUARTERS[closing]!;
 }
 
-export interface SunEvent {
+interface SunEvent {
   label: string;
   /** "5:52 am", or a dash. */
   clock: string;
-  /** Why there is no time, or which other day it falls on. */
-  note?: string;
+  /** Says so when there is no time, or when it falls on another day. */
+  note: string;
 }
 
+/** A sun that is up or down all day has only its twilight. */
 export function sunEvents(day: AstroDay, zone: string): SunEvent[] {
-  const event = (label: string, time: number | null, whyNone: string): SunEvent => {
+  function event(label: string, time: number | null, usual: string, whyNone: string): SunEvent {
     if (time === null) return { label, clock: DASH, note: whyNone };
     // Almanacs round to the nearest minute, where a clock would cut the seconds off.
-    const shown = time + 30_000;
+    const shown = time + MINUTE_MS / 2;
     const date = localDate(shown, zone);
-    const note = date === day.date ? undefined : formatDate(date, '[On] dddd');
+    const note = date === day.date ? usual : formatDate(date, '[On] dddd');
     return { label, clock: formatClock(shown, zone), note };
-  };
-  const isDark = day.sunAllDay === 'down';
-  const noCrossing = isDark ? 'The sun stays down' : 'The sun stays up';
-  const noTwilight = isDark ? 'Dark all day' : 'Light all night';
+  }
+  const noTwilight = day.sunAllDay === 'down' ? 'Dark all day' : 'Light all night';
+  const twilight = [
+    event('Dawn', day.civilDawn, 'Twilight begins', noTwilight),
+    event('Dusk', day.civilDusk, 'Twilight ends', noTwilight),
+  ];
+  if (day.sunAllDay) return twilight;
   return [
-    event('Sunrise', day.sunrise, noCrossing),
-    event('Sunset', day.sunset, noCrossing),
-    event('Twilight begins', day.civilDawn, noTwilight),
-    event('Twilight ends', day.civilDusk, noTwilight),
+    event('Sunrise', day.sunrise, 'Today', 'Up all night'),
+    event('Sunset', day.sunset, 'Today', 'Up all night'),
+    ...twilight,
   ];
 }

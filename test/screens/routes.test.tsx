@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { renderApp } from '../support/renderApp';
 
 test.each([
@@ -19,4 +19,13 @@ test.each([
 ])('%s renders', async (path, text) => {
   await renderApp(path);
   expect(await screen.findByText(text)).toBeOnTheScreen();
+});
+
+test('a screen reader hears an hourly chart’s summary and steps through its hours', async () => {
+  await renderApp('/nerd/charts');
+  const chart = await screen.findByLabelText(/^Wind over the next 48 hours: \d+ to \d+ mph$/);
+  for (const actionName of ['increment', 'increment']) {
+    await fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName } });
+  }
+  expect(chart).toHaveAccessibilityValue({ text: /^Thu 11 am, Wind \d+ mph, Gusts \d+ mph$/ });
 });

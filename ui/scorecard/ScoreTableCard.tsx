@@ -11,6 +11,8 @@ import { Text } from '../Text';
 
 /** At ordinary text size. */
 const WIDTHS = { date: 76, figures: 178 };
+/** A heading is one word, which cannot wrap within its third of a small phone. */
+const MAX_HEADING_SCALE = 1.5;
 
 export function ScoreTableCard({ table: { scored, rows } }: { table: ScoreTable }) {
   const { look } = useTheme();
@@ -25,7 +27,12 @@ export function ScoreTableCard({ table: { scored, rows } }: { table: ScoreTable 
         <View style={dateColumn} />
         <View style={figureColumns}>
           {['Forecast', 'Observed', 'Error'].map((label) => (
-            <Text key={label} variant="unit" maxFontSizeMultiplier={1.5} style={styles.cell}>
+            <Text
+              key={label}
+              variant="unit"
+              maxFontSizeMultiplier={MAX_HEADING_SCALE}
+              style={styles.cell}
+            >
               {label}
             </Text>
           ))}
