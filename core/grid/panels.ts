@@ -1,6 +1,6 @@
 /** The next 48 hours as charts: which readings share one, and what is said about each. */
-import { extent, sum } from 'd3-array';
-import type { Axis } from '../chart/axis';
+import { extent, max, sum } from 'd3-array';
+import { valueAxis, type Axis } from '../chart/axis';
 import { formatValue, QUANTITIES, type Units } from '../quantities';
 import { formatInstant, HOUR_MS, localHour, startOfHour } from '../time';
 import { listWords } from '../wording';
@@ -40,13 +40,13 @@ const PANELS: PanelSpec[] = [
   {
     metrics: ['ceiling'],
     kind: 'size',
-    note: 'Base of the lowest layer that covers most of the sky',
+    note: 'Base of the cloud deck, when there is one',
     ifNone: NONE,
   },
   { metrics: ['pressure'], kind: 'level' },
 ];
 
-export interface HourlySeries {
+interface HourlySeries {
   metric: Metric;
   values: HourlyValue[];
 }
@@ -91,6 +91,14 @@ export function readingWords(
 /** What a chart draws for an hour. Null leaves a gap. */
 export const drawnValue = ({ metric, value }: HourlyValue) =>
   metric === 'ceiling' && value === NO_CEILING ? null : value;
+
+export function readingAxis({ kind, series }: Panel, units: Units): Axis {
+  const heights = series.flatMap(({ values }) => values.map(drawnValue));
+  // Keeps a round figure, such as 10 miles of visibility, off the top line, where the unit stands.
+  const headroom = (max(heights, Number) ?? 0) * 1.05;
+  const including = { level: [], size: [0, headroom], share: [0, 100], amount: [0, headroom] };
+  return valueAxis(series[0]!.metric, heights, units, { including: including[kind] });
+}
 
 function figuresOf({ metric, values }: HourlySeries, kind: Panel['kind'], units: Units): string {
   const shown = (value: number | undefined) => formatValue(metric, value ?? null, units);

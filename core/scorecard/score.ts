@@ -27,7 +27,7 @@ export interface ScoreTable {
   daysCounted: number;
 }
 
-export type Scorecard =
+type Scorecard =
   | { kind: 'blank' }
   | { kind: 'waiting'; firstDate: IsoDate }
   | { kind: 'scored'; tables: ScoreTable[] };

@@ -32,7 +32,9 @@ export function rowWords(row: ScoreRow, scored: Scored, units: Units) {
     `observed ${said(figures.observed)}`,
     ...(row.error === null ? [] : [`error ${figures.error}`]),
   ].join(', ');
-  return { date: formatDate(row.date, 'ddd, MMM D'), lead, ...figures, spoken };
+  // The table's title gives the unit, for which a small phone's columns have no room.
+  const [forecast, observed, error] = Object.values(figures).map((figure) => figure.split(' ')[0]);
+  return { date: formatDate(row.date, 'ddd, MMM D'), lead, forecast, observed, error, spoken };
 }
 
 export function meanWords({ scored, meanAbsoluteError, daysCounted }: ScoreTable, units: Units) {

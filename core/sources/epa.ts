@@ -14,7 +14,7 @@ const CLOCK_TIME = /^([A-Z]{3})\/(\d\d)\/(\d{4}) (0?[1-9]|1[0-2]) ([AP])M$/;
 
 const rowsSchema = z.array(z.object({ DATE_TIME: z.string(), UV_VALUE: z.nullable(z.number()) }));
 
-export type UvArea = { zip: string } | { town: string; stateCode: StateCode };
+type UvArea = { zip: string } | { town: string; stateCode: StateCode };
 
 function readHours(text: string, zone: string): UvHour[] {
   const rows = rowsSchema.parse(JSON.parse(text)).flatMap(({ DATE_TIME, UV_VALUE: index }) => {

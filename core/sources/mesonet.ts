@@ -15,7 +15,7 @@ const dailySchema = z.object({
   ),
 });
 
-export interface MesonetStation {
+interface MesonetStation {
   /** Four letters, such as "KSPI". */
   id: string;
   /** The station's own state, which may not be the place's. */

@@ -99,10 +99,12 @@ function DevPanel() {
             </label>
           ))}
         </fieldset>
-        <button disabled={isLive || isOffline} onClick={fillPastWeek}>
-          Fill in the scorecard’s past week
-        </button>
-        <button onClick={eraseEverything}>Reset to a fresh install</button>
+        <div className="choices">
+          <button disabled={isLive || isOffline} onClick={fillPastWeek}>
+            Fill in the scorecard’s past week
+          </button>
+          <button onClick={eraseEverything}>Reset to a fresh install</button>
+        </div>
       </div>
     </>
   );

@@ -1,19 +1,24 @@
 /** One reading's 48 hours: amounts as bars, anything else as a line, and a second reading dashed. */
 import { memo } from 'react';
 import { View } from 'react-native';
-import { valueAxis } from '../../core/chart/axis';
-import { drawnValue, hourAxis, hourLabel, readingWords, type Panel } from '../../core/grid/panels';
+import {
+  drawnValue,
+  hourAxis,
+  hourLabel,
+  readingAxis,
+  readingWords,
+  type Panel,
+} from '../../core/grid/panels';
 import { QUANTITIES } from '../../core/quantities';
 import { HOUR_MS } from '../../core/time';
 import { useUnits } from '../../state/userData';
 import { useTheme } from '../../theme';
 import { Card } from '../Card';
 import { Chart } from '../chart/Chart';
-import { Band, Bars, Line, Rule } from '../chart/marks';
+import { Band, Bars, Dots, Line, Rule } from '../chart/marks';
 import { Text } from '../Text';
 
 const CHART_HEIGHT = 150;
-const AXIS_REACHES = { level: [], size: [0], share: [0, 100], amount: [0] };
 
 interface PanelProps {
   panel: Panel;
@@ -49,7 +54,8 @@ function PanelChart({ panel, zone }: PanelProps) {
   }));
   const main = drawn[0]!;
   const times = main.points.map(({ x }) => x);
-  const heights = series.flatMap(({ values }) => values.map(drawnValue));
+  const isGap = (index: number) => (main.points[index]?.y ?? null) === null;
+  const lonePoints = main.points.filter((_, index) => isGap(index - 1) && isGap(index + 1));
   const spans = main.points.map(({ x, y }) => ({ x, from: 0, to: y }));
   const hours = hourAxis(times, zone);
 
@@ -67,7 +73,7 @@ function PanelChart({ panel, zone }: PanelProps) {
     <Chart
       summary={`${title} over the next 48 hours: ${summary}`}
       x={hours}
-      y={valueAxis(series[0]!.metric, heights, units, { including: AXIS_REACHES[kind] })}
+      y={readingAxis(panel, units)}
       stops={times}
       read={read}
       legend={drawn.length > 1 ? drawn : undefined}
@@ -76,7 +82,8 @@ function PanelChart({ panel, zone }: PanelProps) {
       {hours.midnights.map((time) => (
         <Rule key={time} x={time} />
       ))}
-      {kind === 'share' && <Band spans={spans} color={main.color} isSmooth />}
+      {(kind === 'share' || kind === 'size') && <Band spans={spans} color={main.color} isSmooth />}
+      <Dots points={lonePoints} color={main.color} radius={3} />
       {kind === 'amount' ? (
         <Bars spans={spans} slot={HOUR_MS} color={main.color} />
       ) : (

@@ -1,6 +1,6 @@
 /** One scored quantity, a row a date. With large text the figures drop below their date. */
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { QUANTITIES } from '../../core/quantities';
+import { QUANTITIES, unitOf } from '../../core/quantities';
 import type { ScoreTable } from '../../core/scorecard/score';
 import { rowWords, SCORED_QUANTITIES } from '../../core/scorecard/words';
 import { useUnits } from '../../state/userData';
@@ -10,7 +10,7 @@ import { Divider } from '../rows';
 import { Text } from '../Text';
 
 /** At ordinary text size. */
-const WIDTHS = { date: 76, figures: 178 };
+const WIDTHS = { date: 86, figures: 168 };
 /** A heading is one word, which cannot wrap within its third of a small phone. */
 const MAX_HEADING_SCALE = 1.5;
 
@@ -18,11 +18,12 @@ export function ScoreTableCard({ table: { scored, rows } }: { table: ScoreTable 
   const { look } = useTheme();
   const units = useUnits();
   const textScale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
-  const { name, color } = QUANTITIES[SCORED_QUANTITIES[scored].value];
+  const quantity = SCORED_QUANTITIES[scored].value;
+  const { name, color } = QUANTITIES[quantity];
   const dateColumn = { width: WIDTHS.date * textScale };
   const figureColumns = [styles.figures, { flexBasis: WIDTHS.figures * textScale }];
   return (
-    <Card title={name} isFlush testID={`score-${scored}`}>
+    <Card title={`${name} (${unitOf(quantity, units)})`} isFlush testID={`score-${scored}`}>
       <View aria-hidden style={[styles.row, styles.head]}>
         <View style={dateColumn} />
         <View style={figureColumns}>
@@ -78,7 +79,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.sm,
+    paddingVertical: 10,
   },
   head: { paddingTop: 0 },
   figures: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
