@@ -7,6 +7,7 @@ import {
   type CameraRef,
   type ViewStateChangeEvent,
 } from '@maplibre/maplibre-react-native';
+import { sort } from 'd3-array';
 import { memo, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { NativeSyntheticEvent } from 'react-native';
 import { BASE_STYLE, SOURCE_TILING, ZOOM_LIMITS } from '../core/map/baseStyle';
@@ -32,6 +33,8 @@ export default function NativeMap(props: MapViewProps) {
   }
 
   const { sources, layers } = hasStyle ? scene : { sources: [], layers: [] };
+  const stacked = layers.map((layer, i) => ({ layer, belowId: layers[i - 1]?.id }));
+  // A child that changes places is taken off the native map, so they are kept in order of id.
   return (
     <Map
       testID="native-map"
@@ -49,11 +52,11 @@ export default function NativeMap(props: MapViewProps) {
     >
       <Camera ref={camera} initialViewState={firstView} {...ZOOM_LIMITS} />
       {/* A source writes out its GeoJSON whenever it renders, so layers are not its children. */}
-      {sources.map((source) => (
+      {sort(sources, ({ id }) => id).map((source) => (
         <GeoJSONSource key={source.id} {...SOURCE_TILING} {...source} />
       ))}
-      {layers.map((layer, i) => (
-        <StackedLayer key={layer.id} layer={layer} belowId={layers[i - 1]?.id} />
+      {sort(stacked, ({ layer }) => layer.id).map((entry) => (
+        <StackedLayer key={entry.layer.id} {...entry} />
       ))}
     </Map>
   );

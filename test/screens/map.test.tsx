@@ -5,6 +5,7 @@ import { AccessibilityInfo, NativeModules } from 'react-native';
 import { MAP_LAYERS } from '../../core/map/layers';
 import { settingsOf } from '../../core/settings';
 import { sourceOf } from '../../dev/sources/catalog';
+import { terrariumTile } from '../../dev/sources/map/terrariumTile';
 import { sampleFetch } from '../../dev/sources/sampleFetch';
 import { FlatMap, MAP_SIZE } from '../support/FlatMap';
 import { nativeStyleFaults } from '../support/nativeStyle';
@@ -113,6 +114,16 @@ test('a layer loads only once it is on, and the choice is kept', async () => {
   expect(settingsOf(services).value.get().mapLayers).toEqual(['temp']);
 });
 
+test("a build with a Mapbox token shows Mapbox's logo and credits", async () => {
+  // Read as Terrain-RGB, this is land 240 m high.
+  const fetch = async () => reply(terrariumTile(() => -32_368));
+  await openMap({ layers: [], mapboxToken: 'pk.test', fetch });
+  expect(await screen.findByLabelText('Mapbox', {}, PATIENT)).toBeOnTheScreen();
+  for (const name of ['© Mapbox', '© OpenStreetMap', 'Improve this map']) {
+    expect(screen.getByRole('link', { name })).toBeOnTheScreen();
+  }
+});
+
 test('a low-memory phone keeps the coarse model', async () => {
   await openMap({ device: { ...testServices().device, isLowMemory: true } });
   await shows('rain-coarse');
@@ -154,8 +165,8 @@ test("the phone's map takes the whole scene, and a step sends it no geometry", a
   const MapView = jest.fn((props) => <NativeMap {...props} />);
   await openMap({ layers: [...MAP_LAYERS], MapView });
   await layOut('native-map-view');
-  await fireEvent(screen.getByTestId('native-map'), 'didFinishLoadingStyle');
   await loadEveryFrame();
+  await fireEvent(screen.getByTestId('native-map'), 'didFinishLoadingStyle');
 
   const scene = () => MapView.mock.lastCall[0].scene;
   const sent = (type) =>
@@ -164,8 +175,12 @@ test("the phone's map takes the whole scene, and a step sends it no geometry", a
   const ids = (items) => items.map(({ id }) => id);
   expect(ids(before.sources).filter((id) => id.startsWith('rain'))).toHaveLength(18);
   expect(ids(before.sources)).toEqual(expect.arrayContaining(['land', 'temp', 'cloud', 'wind']));
-  expect(ids(sent('MLRNGeoJSONSource'))).toEqual(ids(before.sources));
-  expect(ids(sent('MLRNLayer'))).toEqual(ids(before.layers));
+  expect(ids(sent('MLRNGeoJSONSource'))).toEqual(ids(before.sources).sort());
+  const below = new Map(sent('MLRNLayer').map(({ id, afterId }) => [id, afterId]));
+  expect(ids(before.layers).map((id) => below.get(id))).toEqual([
+    undefined,
+    ...ids(before.layers).slice(0, -1),
+  ]);
   expect(nativeStyleFaults(before)).toEqual([]);
 
   const stringify = jest.spyOn(JSON, 'stringify');
