@@ -14,7 +14,7 @@ import {
 import { terraceTop, type StateModel } from './stateModel';
 
 /** How far water stands above its terrace, as a share of the terrace's thickness. */
-export const WATER_LIFT = 0.25;
+const WATER_LIFT = 0.25;
 
 /** How far east a terrace's shade falls on the one below, and how thick it is drawn. */
 const SHADE = { units: 0.72, meters: 8 };

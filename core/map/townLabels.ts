@@ -15,6 +15,10 @@ const CLEARANCE = { x: 16, y: 20 };
 /** The width of an average letter, in heights of a line. */
 const LETTER_WIDTH = 0.44;
 
+/** An estimate, which saves measuring text on every move. */
+export const labelWidth = (text: string, lineHeight: number) =>
+  text.length * LETTER_WIDTH * lineHeight;
+
 /** A point on the drawn land. */
 export interface Landmark {
   name: string;
@@ -53,7 +57,7 @@ export function placeLabels(landmarks: Landmark[], room: LabelRoom) {
   for (const { name, point, meters } of landmarks) {
     const at = view.toScreen(point, meters);
     if (!at || at.y - lineHeight < insets.top || at.y > size.height - insets.bottom) continue;
-    const box = { ...at, name, width: name.length * LETTER_WIDTH * lineHeight, height: lineHeight };
+    const box = { ...at, name, width: labelWidth(name, lineHeight), height: lineHeight };
     if (at.x < box.width / 2 || at.x > size.width - box.width / 2) continue;
     const crowds = (other: LabelBox) => areClose(box, other);
     if (room.taken.some(crowds) || labels.some(crowds)) continue;

@@ -3,7 +3,7 @@
  * need a font server and would lie on the ground, beneath the land.
  */
 import { useMemo, useState, type ReactNode } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { lens, type Size } from '../../core/map/camera';
 import type { Insets } from '../../core/map/framing';
 import type { StateAtlas } from '../../core/map/modelResources';
@@ -13,12 +13,15 @@ import { surfaceAt } from '../../core/map/stateModel';
 import { landmarkAt, placeLabels, townLandmarks } from '../../core/map/townLabels';
 import type { Observable } from '../../core/observable';
 import { useObservable } from '../../state/userData';
-import { RADIUS, SHADOW, SPACE, TYPE, useTheme } from '../../theme';
-import { MAX_LABEL_SCALE, SmallLabel } from './SmallLabel';
+import { RADIUS, SHADOW, SPACE, useTheme } from '../../theme';
 import { PlacePin, POST_HEIGHT, type PlacePinProps } from './PlacePin';
+import { SmallLabel, smallLineHeight } from './SmallLabel';
 
 const DOT_SIZE = 7;
 const SPOT_SIZE = 22;
+
+/** Room for the largest marker. */
+const ANCHOR = { width: 240, height: 120 };
 
 export interface MarkersProps {
   atlas: StateAtlas;
@@ -50,7 +53,7 @@ export function Markers({
     camera,
     size,
     insets,
-    lineHeight: TYPE.unit.lineHeight * Math.min(PixelRatio.getFontScale(), MAX_LABEL_SCALE),
+    lineHeight: smallLineHeight(),
     taken: pinAt ? [{ ...flag, x: flagX, y: pinAt.y, height: flag.height + POST_HEIGHT }] : [],
   });
 
@@ -99,8 +102,6 @@ function Anchor({ at, children }: { at: ScreenPoint; children: ReactNode }) {
   const transform = [{ translateX: Math.round(at.x) }, { translateY: Math.round(at.y) }];
   return <View style={[styles.anchor, { transform }]}>{children}</View>;
 }
-
-const ANCHOR = { width: 240, height: 120 };
 
 const styles = StyleSheet.create({
   sheet: { position: 'absolute', inset: 0, pointerEvents: 'none', overflow: 'hidden' },

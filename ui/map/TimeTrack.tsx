@@ -1,17 +1,14 @@
 /** The time bar's track, to drag or tap. A step with no data is thin and gray. */
 import { useRef, useState } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { shareOfTrack, stepAtShare, stepLength } from '../../core/map/timeTrack';
+import { namedSteps, shareOfTrack, stepAtShare, stepLength } from '../../core/map/timeTrack';
 import type { MapWeather } from '../../state/mapWeather';
 import { useServices } from '../../state/services';
 import { RADIUS, SHADOW, TOUCH_SIZE, useTheme } from '../../theme';
-import { SmallLabel } from './SmallLabel';
+import { SmallLabel, smallLineHeight } from './SmallLabel';
 
 const THUMB_SIZE = 22;
 const LABEL_WIDTH = 64;
-
-/** The steps between the ends that are named, in minutes. */
-const NAMED_OFFSETS = [0, 60];
 
 /** The less certain a step, the paler. */
 const OPACITY = { past: 1, nowcast: 0.6, forecast: 0.35 };
@@ -84,17 +81,15 @@ export function TimeTrack({ weather, spoken }: { weather: MapWeather; spoken: st
       </View>
       <View style={styles.labels}>
         <SmallLabel>{steps[0]!.offset}</SmallLabel>
-        {steps
-          .filter(({ offsetMin }) => NAMED_OFFSETS.includes(offsetMin))
-          .map(({ offsetMin, offset }) => (
-            <SmallLabel
-              key={offsetMin}
-              centered
-              style={[styles.named, { left: shareOfTrack(offsetMin) * width }]}
-            >
-              {offset}
-            </SmallLabel>
-          ))}
+        {namedSteps(steps, width, smallLineHeight()).map(({ offsetMin, offset }) => (
+          <SmallLabel
+            key={offsetMin}
+            centered
+            style={[styles.named, { left: shareOfTrack(offsetMin) * width }]}
+          >
+            {offset}
+          </SmallLabel>
+        ))}
         <SmallLabel>{steps.at(-1)!.offset}</SmallLabel>
       </View>
     </View>

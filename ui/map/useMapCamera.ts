@@ -28,7 +28,7 @@ export function useMapCamera(atlas: StateAtlas, pin: StagePoint, size: Size, ins
 
     /** Slides the map if the point lies in this many points at the foot of the screen. */
     keepInSight(point: StagePoint, covered: number) {
-      const lowestY = size.height - covered - SPACE.xxl;
+      const lowestY = Math.max(size.height - covered - SPACE.xxl, insets.top);
       const lifted = liftIntoView(atlas.model, camera.get(), size, point, lowestY);
       if (lifted) moveTo(lifted);
     },

@@ -2,7 +2,7 @@ import { extent } from 'd3-array';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { ZOOM_LIMITS } from '../../../core/map/baseStyle';
-import { lens, pick } from '../../../core/map/camera';
+import { lens, liftIntoView, pick } from '../../../core/map/camera';
 import { homeCamera } from '../../../core/map/framing';
 import { loadGeography } from '../../../core/map/geography';
 import { distance } from '../../../core/map/plane';
@@ -44,6 +44,13 @@ describe('a press', () => {
         );
       }),
     );
+  });
+
+  it('that its card would hide is slid into view', async () => {
+    const model = await madeUpModel('CO');
+    const lifted = liftIntoView(model, TILTED, PHONE, PEAK, 200)!;
+    expect(lens(lifted, PHONE).toScreen(PEAK, surfaceAt(model, PEAK))!.y).toBeCloseTo(200);
+    expect(liftIntoView(model, TILTED, PHONE, PEAK, 600)).toBeNull();
   });
 
   it('beside the model gives no land', async () => {
