@@ -21,6 +21,8 @@ export function ServicesProvider({ services, children }: ServicesProviderProps) 
     const reportConnection = () => onlineManager.setOnline(connectivity.isOnline());
     reportConnection();
     const unsubscribe = connectivity.subscribe(reportConnection);
+    // iOS may mount the screens in a launch for the background task, which must not locate the phone.
+    focusManager.setFocused(AppState.currentState !== 'background');
     const appState = AppState.addEventListener('change', (state) =>
       focusManager.setFocused(state === 'active'),
     );

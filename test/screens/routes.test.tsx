@@ -1,4 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { AppState } from 'react-native';
 import { renderApp } from '../support/renderApp';
 
 test.each([
@@ -28,4 +29,13 @@ test('a screen reader hears an hourly chart’s summary and steps through its ho
     await fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName } });
   }
   expect(chart).toHaveAccessibilityValue({ text: /^Thu 11 am, Wind \d+ mph, Gusts \d+ mph$/ });
+});
+
+test('screens that are mounted in the background do not read the location', async () => {
+  const locator = { permission: jest.fn(async () => 'granted'), position: jest.fn() };
+  AppState.currentState = 'background';
+  await renderApp('/', { locator, settings: { locationMode: 'device' } });
+  AppState.currentState = 'active';
+  await screen.findByText('Next 24 hours');
+  expect(locator.permission).not.toHaveBeenCalled();
 });
