@@ -5,7 +5,7 @@ import { activePlace, placesOf } from '../places/savedPlaces';
 import type { Units } from '../quantities';
 import type { WidgetServices } from '../services';
 import { settingsOf } from '../settings';
-import { runSliced } from '../slices';
+import { pause, runSliced } from '../slices';
 import { cacheOf } from '../storage/cache';
 import { inTurn } from '../storage/inTurn';
 import { startOfHour } from '../time';
@@ -70,8 +70,12 @@ export function writeWidgets(services: WidgetServices): Promise<void> {
       const text = JSON.stringify(feed);
       // iOS rations the redraws that an app may ask for in the background.
       if (published.get(feed.kind) === text) continue;
-      await surface.publish(feed);
-      published.set(feed.kind, text);
+      await surface.publish(feed).then(
+        () => published.set(feed.kind, text),
+        () => published.delete(feed.kind),
+      );
+      // Handing a feed to iOS holds the thread, so a touch gets its turn between kinds.
+      await pause(0);
     }
   }).catch(() => undefined);
 }

@@ -8,7 +8,7 @@ const SMALL_ICON = 24;
 export function Now(props: FaceProps<'Now'>) {
   const { card, ink, width, height, isWide } = props;
   const shapes = card.sky ? skyShapes(card.sky, card.isNight, PAINT_ON_SKY) : [];
-  const tempSize = Math.floor(Math.min(width / 4, height / 4, 44));
+  const tempSize = Math.floor(Math.min(width / 4, height / (isWide ? 4 : 4.8), 44));
   const footer = isWide ? '' : card.stamp;
   const room = height - SMALL_ICON - lineHeight(tempSize) - (footer ? lineHeight(NOTE_SIZE) : 0);
 

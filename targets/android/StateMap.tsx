@@ -7,7 +7,7 @@ import {
 import { MAP_PICTURE } from '../../core/widgets/types';
 import { INKS } from '../inks';
 import { Box, Heading, Rest, Row, Words, type FaceProps } from './parts';
-import { lineHeight, NAME_SIZE } from './textFit';
+import { fittingSize, lineHeight, NAME_SIZE } from './textFit';
 
 const TITLE_SIZE = 19;
 const LOGO = { imageWidth: 65, imageHeight: 17 };
@@ -24,7 +24,9 @@ export function StateMap(props: FaceProps<'StateMap'>) {
   const { card, ink, width, height } = props;
   const beside = scaleToFit(width - WORDS_WIDTH, height);
   const between = scaleToFit(width, height - WORDS_HEIGHT);
-  const title = <Words text={card.state} size={TITLE_SIZE} weight="700" color={ink.text} />;
+  const titleWidth = beside > between ? WORDS_WIDTH : width;
+  const titleSize = fittingSize(card.state, TITLE_SIZE, titleWidth, lineHeight(TITLE_SIZE));
+  const title = <Words text={card.state} size={titleSize} weight="700" color={ink.text} />;
   const logo = card.needsMapboxLogo && (
     <ImageWidget image={require('../../assets/mapbox/logo.png')} {...LOGO} />
   );

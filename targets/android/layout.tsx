@@ -19,7 +19,7 @@ import { StateMap } from './StateMap';
 const MARGIN = SPACE.cards;
 /** The least size in app.config.ts. A launcher reports 0 until it has measured the widget. */
 const LEAST_SIZE = 140;
-const WIDE_FROM = 280;
+const WIDE_FROM = 310;
 
 export interface WidgetState {
   kind: WidgetKind;

@@ -40,7 +40,7 @@ export function layout(props: WidgetProps, environment: WidgetEnvironment<Widget
   const isOnSky = props.kind === 'Now' && values.length > 0;
   const look = props.appearance === 'system' ? colorScheme : props.appearance;
   const [ink, faint, paper, wash, rain] = props.inks[isOnSky || isOnLockScreen ? 'dark' : look];
-  const muted = isOnSky ? ink : faint;
+  const muted = isOnSky || isOnLockScreen ? ink : faint;
 
   // Text shrinks to fit, but never under 11 points.
   const text = (words: string, size: number, weight: Weight, color = ink, lines = 1) => (

@@ -1,4 +1,5 @@
 import { expect, test } from '@playwright/test';
+import { widgetLink } from '../../core/widgets/links';
 import { DENVER, SPRINGFIELD } from '../support/places';
 import { openApp, openTab } from '../support/preview';
 
@@ -67,5 +68,15 @@ test('a widget’s link for a deleted place opens the active one', async ({ page
     settings,
     path: '/widget?kind=Now&place=gone',
   });
+  await expect(page.getByRole('heading', { name: 'Denver, CO' })).toBeVisible();
+});
+
+test('a Nerd board’s link opens its place’s charts, with the tabs to go back to', async ({
+  page,
+}) => {
+  const path = widgetLink('NerdBoard', DENVER.id).replace('plainair:/', '');
+  await openApp(page, { places: [SPRINGFIELD, DENVER], path });
+  await expect(page.getByRole('heading', { name: 'Charts' })).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByRole('heading', { name: 'Denver, CO' })).toBeVisible();
 });

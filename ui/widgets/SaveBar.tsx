@@ -1,4 +1,4 @@
-/** Stays in view above a picker, and lets only a full board be saved. */
+/** Stays in view beside a picker, and lets only a full board be saved. */
 import { useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { BOARD_SIZE, isFullBoard, PICK_FOUR, type Reading } from '../../core/widgets/readings';

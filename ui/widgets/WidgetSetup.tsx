@@ -77,11 +77,6 @@ function Choices({ saved, hasReadings, onSave }: WidgetSetupProps & { saved: Wid
 
   return (
     <>
-      <SaveBar
-        readings={hasReadings ? readings : undefined}
-        isBusy={status === 'saving'}
-        onSave={save}
-      />
       <ScrollView contentContainerStyle={styles.content}>
         {status === 'failed' && <Notice text="The widget could not be saved. Try again." />}
         <RowGroup title="Place">
@@ -104,6 +99,13 @@ function Choices({ saved, hasReadings, onSave }: WidgetSetupProps & { saved: Wid
         </RowGroup>
         {hasReadings && <ReadingList title="Readings" picked={readings} onChange={setReadings} />}
       </ScrollView>
+      <View style={styles.footer}>
+        <SaveBar
+          readings={hasReadings ? readings : undefined}
+          isBusy={status === 'saving'}
+          onSave={save}
+        />
+      </View>
     </>
   );
 }
@@ -111,5 +113,6 @@ function Choices({ saved, hasReadings, onSave }: WidgetSetupProps & { saved: Wid
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, padding: SPACE.lg },
+  footer: { paddingTop: SPACE.sm, paddingBottom: SPACE.xs },
   content: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg, gap: SPACE.cards },
 });
