@@ -69,6 +69,7 @@ const androidWidgets = WIDGETS.map(([name, { label, description }]): AndroidWidg
   name,
   label,
   description,
+  previewImage: `./assets/widgets/${name}.png`,
   minWidth: name === 'StateMap' ? '250dp' : '140dp',
   minHeight: '140dp',
   targetCellWidth: name === 'StateMap' ? 4 : 2,

@@ -68,6 +68,7 @@ test('Android has four widget providers, each with a setup screen and a 30-minut
       readAndroid(`res/xml/widgetprovider_${kind.toLowerCase()}.xml`)['appwidget-provider'],
     ).toMatchObject({
       configure: 'app.plainair.WidgetConfigurationActivity',
+      previewImage: `@drawable/${kind.toLowerCase()}_preview`,
       updatePeriodMillis: '1800000',
     });
     expect(read(`android/app/src/main/java/app/plainair/widget/${kind}.java`)).toContain(
