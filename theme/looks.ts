@@ -30,6 +30,8 @@ const light = {
   paleBand: '#E8EEEB',
   most: '#2B7544',
   least: '#B0731F',
+  /** Around a mark that deserves a second look. */
+  highlight: '#F5B83D',
   /** Behind the text of a day that was far from normal. */
   warmTint: '#F4A993',
   coldTint: '#9CC6EA',
@@ -61,6 +63,7 @@ const dark: typeof light = {
   paleBand: '#26383C',
   most: '#74C98F',
   least: '#E8A94E',
+  highlight: '#F5B83D',
   warmTint: '#80332A',
   coldTint: '#1F4F7E',
 };

@@ -30,7 +30,7 @@ export function Tile({ label, caption, onPress, testID, children }: TileProps) {
         {label}
       </Text>
       {children}
-      {caption !== undefined && (
+      {Boolean(caption) && (
         <Text
           variant="caption"
           tone={onPress ? 'accent' : 'muted'}

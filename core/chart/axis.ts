@@ -24,16 +24,16 @@ export interface Axis {
 export interface AxisOptions {
   /** Values that the axis must reach whatever the data, such as 0. */
   including?: number[];
-  /** Room to keep at each end, as a share of the values' range. */
+  /** Ends the axis this share of the values' range past them, and not at the next round number. */
   margin?: number;
 }
 
 const STEPS = 4;
 
 /** Round numbers that enclose the values, at least `finest` apart. */
-function roundSteps(values: number[], finest: number): number[] {
+function roundSteps(values: number[], finest: number, count = STEPS): number[] {
   const [low = 0, high = 0] = extent(values);
-  const step = high > low ? Math.max(finest, tickStep(low, high, STEPS)) : finest;
+  const step = high > low ? Math.max(finest, tickStep(low, high, count)) : finest;
   // Converting can leave a round number a hair off.
   const inSteps = (value: number) => Number((value / step).toFixed(6));
   const first = Math.floor(inSteps(low));
@@ -62,14 +62,21 @@ export function valueAxis(
   const shown = (value: number) => convert(id, value, units);
   const toUs = (value: number) => (value - shown(0)) / (shown(1) - shown(0));
   const { domain } = bareAxis([...values, ...including], { below: margin, above: margin });
-  const steps = roundSteps(domain.map(shown), 10 ** -QUANTITIES[id][units].decimals);
+  const finest = 10 ** -QUANTITIES[id][units].decimals;
+  const steps = roundSteps(domain.map(shown), finest, margin > 0 ? STEPS + 1 : STEPS);
   const decimals = Math.max(0, Math.ceil(-Math.log10(steps[1]! - steps[0]!) - 1e-6));
   const unit = unitOf(id, units);
   const [sign = ''] = /^[°%]/.exec(unit) ?? [];
   const ticks = steps
     .map(toUs)
     .map((at) => ({ at, label: formatNumber(id, at, units, { decimals }) + sign }));
-  return { domain: [ticks[0]!.at, ticks.at(-1)!.at], ticks, unit: sign ? undefined : unit };
+  const [low, high] =
+    margin > 0 && domain[1] > domain[0] ? domain : [ticks[0]!.at, ticks.at(-1)!.at];
+  return {
+    domain: [low, high],
+    ticks: ticks.filter(({ at }) => at >= low && at <= high),
+    unit: sign ? undefined : unit,
+  };
 }
 
 /** For whole numbers that each own a slot, such as years or the days of a week. */

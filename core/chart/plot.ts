@@ -12,7 +12,7 @@ export interface Plot {
   bottom: number;
 }
 
-const INSETS = { top: 10, bottom: 22, right: 2 };
+const INSETS = { top: 10, bottom: 22, sides: 2 };
 export const LABEL_GAP = 6;
 /** A little over the mean width of a character of a label. */
 const CHARACTER_WIDTH = 6.8;
@@ -20,8 +20,8 @@ const CHARACTER_WIDTH = 6.8;
 export const labelWidth = (label: string) => label.length * CHARACTER_WIDTH;
 
 export function layOut(x: Axis, y: Axis, width: number, height: number): Plot {
-  const left = max(y.ticks, ({ label }) => labelWidth(label) + LABEL_GAP) ?? INSETS.right;
-  const [right, top, bottom] = [width - INSETS.right, INSETS.top, height - INSETS.bottom];
+  const left = INSETS.sides + (max(y.ticks, ({ label }) => labelWidth(label) + LABEL_GAP) ?? 0);
+  const [right, top, bottom] = [width - INSETS.sides, INSETS.top, height - INSETS.bottom];
   return {
     x: scaleLinear(x.domain, [left, right]),
     y: scaleLinear(y.domain, [bottom, top]),

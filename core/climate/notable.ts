@@ -23,6 +23,7 @@ export interface Since extends Reading {
 }
 
 const NOTABLE_SINCE_DAYS = 45;
+const LIKELY_RIVAL_DAYS = 14;
 const NOTABLE_RUNS = { hot: 3, noThaw: 3, freeze: 10, dry: 10, wet: 5 };
 const NOTABLE_DEPARTURE_RUN = 7;
 
@@ -44,13 +45,14 @@ export function* sinceWhen(
   let day = reading.day - 1;
   for (; day >= record.firstDay; day--) {
     const value = valueOn(record, reading.element, day);
+    // The days just before are the likeliest to have gone as far, so none of them may be missing.
+    if (value === null && reading.day - day <= LIKELY_RIVAL_DAYS) return null;
     if (value === null) missing++;
     else if (sign * value >= sign * reading.value) break;
     if (day % 5000 === 0) yield;
   }
   const days = reading.day - day;
-  // Today has no report yet, so one day is always allowed for.
-  if (days < NOTABLE_SINCE_DAYS || missing > 1 + days * MAY_MISS_SHARE.total) return null;
+  if (days < NOTABLE_SINCE_DAYS || missing > days * MAY_MISS_SHARE.total) return null;
   return { ...reading, end, since: day < record.firstDay ? null : day };
 }
 

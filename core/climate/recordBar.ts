@@ -22,3 +22,7 @@ export function spreadLabels(risingCenters: number[], labelWidth: number, width:
     );
   });
 }
+
+/** How far the middle one of three captions moves toward its mark, short of meeting the others. */
+export const nudgeToward = (center: number, width: number) =>
+  Math.max(-width / 12, Math.min(width / 12, center - width / 2));

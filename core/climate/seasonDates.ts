@@ -16,6 +16,7 @@ import {
   upTo,
   yearSpan,
   type Day,
+  type Span,
 } from './calendar';
 import { countDays, runsOf } from './dayKinds';
 import type { History } from './history';
@@ -50,9 +51,12 @@ export interface SeasonDates extends Record<Edge, EdgeFigures> {
   recent: Season[];
   /** Whether there are enough of those. */
   hasTypical: boolean;
+  /** How many months of the year have ever had such a day. */
+  monthsSeen: number;
 }
 
 const MAY_MISS_DAYS = 3;
+const SHORTEST_MONTH = 28;
 const TYPICAL_SEASONS = { most: 30, fewest: 10 };
 
 /** Counted in slots, so that a date has the same number in every year. */
@@ -63,11 +67,24 @@ export const daysIntoSeason = (day: Day, startMonth: number) =>
 export const dateInSeason = (daysInto: number, startMonth: number): Day =>
   firstOf(startMonth === JANUARY ? LEAP_YEAR : LEAP_YEAR - 1, startMonth) + daysInto;
 
-function* seasonsOf({ record, lastDay }: History, kind: SeasonKind): SlicedWork<Season[]> {
+/** In the Arctic a run of freezes lasts through months in which none ever begins. */
+function* monthsOf(runs: Span[]): SlicedWork<Set<number>> {
+  const months = new Set<number>();
+  for (const [index, { from, to }] of runs.entries()) {
+    for (let day = from; day < to; day += SHORTEST_MONTH) months.add(monthOf(day));
+    months.add(monthOf(to));
+    if (index % 1000 === 0) yield;
+  }
+  return months;
+}
+
+function* seasonsOf(
+  { record, lastDay }: History,
+  kind: SeasonKind,
+  runs: Span[],
+  possibleMonths: Set<number>,
+): SlicedWork<Season[]> {
   const startMonth = SEASON_STARTS[kind];
-  const runs = yield* runsOf(record, kind);
-  // A gap matters only in a month that has ever had such a day.
-  const possibleMonths = new Set(runs.map(({ from }) => monthOf(from)));
   const years = { from: seasonOf(record.firstDay, startMonth), to: seasonOf(lastDay, startMonth) };
   const seasons: Season[] = [];
   let next = 0;
@@ -75,6 +92,7 @@ function* seasonsOf({ record, lastDay }: History, kind: SeasonKind): SlicedWork<
     yield;
     const whole = yearSpan(year, startMonth);
     const { from, to } = upTo(lastDay, whole);
+    // A gap matters only in a month that has ever had such a day.
     const months = MONTHS.map((month) => startMonth + month)
       .filter((month) => possibleMonths.has(month % 12))
       .map((month) => monthSpan(year, month));
@@ -139,19 +157,15 @@ function edgeFigures(
 }
 
 export function* seasonDates(history: History, kind: SeasonKind): SlicedWork<SeasonDates> {
-  const seasons = yield* seasonsOf(history, kind);
+  const runs = yield* runsOf(history.record, kind);
+  const months = yield* monthsOf(runs);
+  const seasons = yield* seasonsOf(history, kind, runs, months);
   const recent = seasons
     .filter(({ isOver, first, last }) => isOver && first !== 'unknown' && last !== 'unknown')
     .slice(-TYPICAL_SEASONS.most);
   const first = edgeFigures('first', seasons, recent, SEASON_STARTS[kind]);
   yield;
   const last = edgeFigures('last', seasons, recent, SEASON_STARTS[kind]);
-  return {
-    kind,
-    seasons,
-    recent,
-    hasTypical: recent.length >= TYPICAL_SEASONS.fewest,
-    first,
-    last,
-  };
+  const hasTypical = recent.length >= TYPICAL_SEASONS.fewest;
+  return { kind, seasons, recent, hasTypical, monthsSeen: months.size, first, last };
 }

@@ -60,7 +60,7 @@ export function Chart(props: ChartProps) {
   const stopAt = (touch: { x: number }) => nearestStop(stops, plot, touch.x);
   const follow = (touch: { x: number }) => setIndex(stopAt(touch));
   const drag = usePanGesture({
-    runOnJS: true,
+    disableReanimated: true,
     activeOffsetX: [-DRAG_STARTS_AT, DRAG_STARTS_AT],
     failOffsetY: [-YIELDS_TO_SCROLL_AT, YIELDS_TO_SCROLL_AT],
     onActivate: follow,
@@ -68,7 +68,7 @@ export function Chart(props: ChartProps) {
     onDeactivate: () => setIndex(NOTHING),
   });
   const tap = useTapGesture({
-    runOnJS: true,
+    disableReanimated: true,
     maxDistance: YIELDS_TO_SCROLL_AT,
     onActivate(touch) {
       const held = stops[index];

@@ -36,7 +36,7 @@ export function Readout({ x, reading }: { x: number; reading: ChartReading }) {
       <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Rule x={x} color={colors.muted} />
         {reading.lines.map(({ y = null, color = colors.heading }, index) => (
-          <Dots key={index} points={[{ x, y }]} color={color} radius={5} />
+          <Dots key={index} points={[{ x, y }]} color={color} radius={4.5} />
         ))}
       </Svg>
       {/* It gives way when the label would otherwise leave the chart. */}

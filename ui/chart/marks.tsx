@@ -1,6 +1,6 @@
 /** What is drawn inside a Chart. Positions are in the axes' own values, and later marks lie on top. */
 import { groups } from 'd3-array';
-import { Path, Rect, Text, type TextProps } from 'react-native-svg';
+import { Path, Text, type TextProps } from 'react-native-svg';
 import {
   bandPath,
   barsPath,
@@ -14,8 +14,9 @@ import { TYPE, useTheme } from '../../theme';
 import { usePlot } from './plotContext';
 
 const DASHES = [3, 4];
+const RING_SIZE = 1.25;
 /** From a point to the baseline of its label. */
-const LABEL_OFFSETS = { above: -6, below: 14 };
+const LABEL_OFFSETS = { above: -7, below: 15 };
 
 export interface LineProps {
   points: ChartPoint[];
@@ -71,15 +72,14 @@ export interface DotsProps {
 }
 
 /** Each has a ring of the card's color, which parts it from what lies beneath. */
-export function Dots({ points, color, radius = 4.5 }: DotsProps) {
+export function Dots({ points, color, radius = 4 }: DotsProps) {
   const { colors } = useTheme();
+  const plot = usePlot();
   return (
-    <Path
-      d={dotsPath(points, usePlot(), radius)}
-      fill={color}
-      stroke={colors.card}
-      strokeWidth={radius / 3}
-    />
+    <>
+      <Path d={dotsPath(points, plot, radius * RING_SIZE)} fill={colors.card} />
+      <Path d={dotsPath(points, plot, radius)} fill={color} />
+    </>
   );
 }
 
@@ -102,44 +102,20 @@ export interface LabelsProps {
   points: (ChartPoint & { text: string })[];
   color: string;
   side: keyof typeof LABEL_OFFSETS;
+  /** More room, for a dot on the point. */
+  clearance?: number;
 }
 
-export function Labels({ points, color, side }: LabelsProps) {
+export function Labels({ points, color, side, clearance = 0 }: LabelsProps) {
+  const offset = LABEL_OFFSETS[side] + (side === 'above' ? -clearance : clearance);
   const plot = usePlot();
   return points.map(
     ({ x, y, text }) =>
       y !== null && (
-        <ChartText key={x} x={plot.x(x)} y={plot.y(y) + LABEL_OFFSETS[side]} fill={color}>
+        <ChartText key={x} x={plot.x(x)} y={plot.y(y) + offset} fill={color}>
           {text}
         </ChartText>
       ),
-  );
-}
-
-export interface ZoneProps {
-  /** Left out, the zone spans that axis. */
-  x?: [number, number];
-  y?: [number, number];
-  color: string;
-  opacity?: number;
-}
-
-export function Zone({ x, y, color, opacity = 0.1 }: ZoneProps) {
-  const plot = usePlot();
-  const left = Math.max(plot.left, x ? plot.x(x[0]) : -Infinity);
-  const right = Math.min(plot.right, x ? plot.x(x[1]) : Infinity);
-  const top = Math.max(plot.top, y ? plot.y(y[1]) : -Infinity);
-  const bottom = Math.min(plot.bottom, y ? plot.y(y[0]) : Infinity);
-  if (right <= left || bottom <= top) return null;
-  return (
-    <Rect
-      x={left}
-      y={top}
-      width={right - left}
-      height={bottom - top}
-      fill={color}
-      fillOpacity={opacity}
-    />
   );
 }
 

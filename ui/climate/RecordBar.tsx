@@ -4,7 +4,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Standing } from '../../core/climate/dateHistory';
-import { barScale, spreadLabels } from '../../core/climate/recordBar';
+import { barScale, nudgeToward, spreadLabels } from '../../core/climate/recordBar';
 import { normalWord } from '../../core/climate/words/phrases';
 import { temperatureFill } from '../../core/temperatureRamp';
 import { capitalize } from '../../core/wording';
@@ -39,6 +39,8 @@ export function RecordBar({ high, low, pins, isPast }: RecordBarProps) {
   );
   const lefts = spreadLabels(values.map(x), labelWidth, width);
 
+  const nudge = nudgeToward(x(((low.normal ?? 0) + (high.normal ?? 0)) / 2), width);
+
   function stretch(from: number | null, to: number | null, height: number) {
     if (from === null || to === null) return null;
     const [first, second, ...rest] = range(9).map((step) =>
@@ -57,7 +59,7 @@ export function RecordBar({ high, low, pins, isPast }: RecordBarProps) {
     );
   }
   const caption = (name: string, figure: string, textAlign: 'left' | 'center' | 'right') => (
-    <View style={styles.caption}>
+    <View style={[styles.caption, textAlign === 'center' && { left: nudge }]}>
       <Text variant="label" style={{ textAlign }}>
         {figure}
       </Text>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Day } from '../../core/climate/calendar';
 import type { History } from '../../core/climate/history';
 import { nextStation, stationsToOffer, type NearbyStation } from '../../core/climate/stations';
-import { farCaution, recordCaution, stationFacts } from '../../core/climate/words/station';
+import { recordCaution, stationFacts } from '../../core/climate/words/station';
 import type { Stations } from '../../state/climate';
 import { useUnits } from '../../state/userData';
 import { RADIUS, SPACE, TOUCH_SIZE } from '../../theme';
@@ -26,7 +26,6 @@ export function StationLine({ station, stations, history, today }: StationLinePr
   const { nearby, choose, isUnsaved, saveAgain } = stations;
   const units = useUnits();
   const [isPicking, setIsPicking] = useState(false);
-  const far = farCaution(station, units);
   const weak = history && recordCaution(history, today);
   const next = nextStation(nearby, station);
 
@@ -47,7 +46,6 @@ export function StationLine({ station, stations, history, today }: StationLinePr
           action={{ label: 'Retry', onPress: saveAgain }}
         />
       )}
-      {far !== null && <Notice text={far} />}
       {weak ? (
         <Notice
           text={weak}

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { dayOf } from '../../core/climate/calendar';
 import { expectedReadings } from '../../core/climate/expected';
 import { isReporting, type NearbyStation } from '../../core/climate/stations';
-import { footnote } from '../../core/climate/words/station';
+import { FAR_CAUTION, footnote } from '../../core/climate/words/station';
 import { UNAVAILABLE } from '../../core/freshness';
 import type { Place } from '../../core/places/place';
 import { localDate } from '../../core/time';
@@ -66,6 +66,7 @@ export function StationPage({ place, station, stations, focus, onFocus }: Statio
       onRefresh={() => Promise.all([refresh(), forecast.refresh()])}
     >
       <StationLine {...{ station, stations, history, today }} />
+      {!station.isAlike && section === 'today' && <Notice text={FAR_CAUTION} />}
       <FreshnessNotice view={recent} zone={zone} />
       {isWhole && recent.hasFailed && !recent.entry && isReporting(station) && (
         <Notice text={`Recent days: ${UNAVAILABLE}`} action={retry} />

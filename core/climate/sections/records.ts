@@ -1,6 +1,6 @@
 /** The figures of the Records section: the extreme days, months and years, and the longest spells. */
 import type { SlicedWork } from '../../slices';
-import { allIn, firstOf, JANUARY, JULY, MONTHS, monthSpan, type Span } from '../calendar';
+import { allIn, firstOf, JANUARY, JULY, lengthOf, MONTHS, monthSpan, type Span } from '../calendar';
 import { RECORD_KINDS, type RecordKind } from '../dateHistory';
 import { longestRuns } from '../dayKinds';
 import type { History } from '../history';
@@ -141,7 +141,7 @@ export function* recordFigures(history: History): SlicedWork<RecordFigures> {
     years: yield* periodEntries(measures, (measure) =>
       wholeYears(history, measure, measure === 'snow' ? JULY : JANUARY),
     ),
-    spells: spells.filter(({ runs }) => runs.length > 0),
+    spells: spells.filter(({ runs }) => runs.some((run) => lengthOf(run) > 1)),
   };
 }
 

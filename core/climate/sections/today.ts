@@ -44,12 +44,11 @@ export interface TodayFigures {
 }
 
 const WEEK_DAYS = 7;
-export const REACH_DEGREES = 3;
+const REACH_DEGREES = 3;
 /** An older report is no longer news. */
 const NEWS_DAYS = 2;
 
 const TEMPERATURES = ['high', 'low'] as const;
-const ENDS = ['top', 'bottom'] as const;
 
 /** Today's high, or else tonight's low, or else the latest high that was reported. */
 function leadOf(history: History, today: ComingDay, tonight: Standing | null): Lead | null {
@@ -85,12 +84,24 @@ const recordsInReach = ({ day, ...standings }: ComingDay): RecordInReach[] =>
     return isRare && isNear ? [{ day, element, value, end: rank.end, record }] : [];
   });
 
-function* sincesOf(history: History, readings: Reading[]): SlicedWork<Since[]> {
-  const found = [];
-  for (const reading of readings) {
-    for (const end of ENDS) found.push(yield* sinceWhen(history, reading, end));
+/** At most one for each element: of the forecast, or else of the latest report. */
+function* sincesOf(history: History, expected: (Standing | null)[]): SlicedWork<Since[]> {
+  const { record, lastDay } = history;
+  const readings = expected.flatMap((standing): Reading[] =>
+    standing?.value == null ? [] : [{ ...standing, value: standing.value, isForecast: true }],
+  );
+  for (const element of ['high', 'low', 'precip'] as const) {
+    const value = valueOn(record, element, lastDay);
+    if (value !== null) readings.push({ element, day: lastDay, value, isForecast: false });
   }
-  return found.filter((since) => since !== null);
+  const found: Partial<Record<Element, Since | null>> = {};
+  for (const reading of readings) {
+    const { element, value } = reading;
+    if (element === 'precip' && value <= TRACE) continue;
+    found[element] ??= yield* sinceWhen(history, reading, 'top');
+    if (element !== 'precip') found[element] ??= yield* sinceWhen(history, reading, 'bottom');
+  }
+  return Object.values(found).filter((since) => since !== null);
 }
 
 export function* todayFigures(
@@ -98,7 +109,7 @@ export function* todayFigures(
   day: Day,
   forecast: Reading[],
 ): SlicedWork<TodayFigures> {
-  const { record, lastDay, isWhole, closesInMorning } = history;
+  const { lastDay, isWhole, closesInMorning } = history;
   const filedOn = (element: Element, date: Day) =>
     closesInMorning && element === 'high' ? date + 1 : date;
   const expected = (element: Temperature, date: Day) => {
@@ -118,13 +129,6 @@ export function* todayFigures(
   yield;
 
   const isNews = isWhole && day - lastDay <= NEWS_DAYS;
-  const rain = valueOn(record, 'precip', lastDay) ?? 0;
-  const readings: Reading[] = lead ? [lead] : [];
-  if (lead?.element === 'high' && tonight)
-    readings.push({ ...tonight, value: tonight.value!, isForecast: true });
-  if (rain > TRACE)
-    readings.push({ element: 'precip', day: lastDay, value: rain, isForecast: false });
-
   return {
     today,
     tonight,
@@ -139,7 +143,7 @@ export function* todayFigures(
       month: yield* monthPeriod(history, lastDay),
       year: yield* yearPeriod(history, history.years.to),
     },
-    sinces: isNews ? yield* sincesOf(history, readings) : [],
+    sinces: isNews ? yield* sincesOf(history, [today.high, tonight]) : [],
     streaks: isNews ? yield* runningStreaks(history) : [],
   };
 }

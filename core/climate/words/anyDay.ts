@@ -1,4 +1,5 @@
 /** The sentences of the Any day section. A day is judged against the years before it only. */
+import { least } from 'd3-array';
 import { QUANTITIES, type Units } from '../../quantities';
 import { capitalize } from '../../wording';
 import type { Standing } from '../dateHistory';
@@ -25,10 +26,27 @@ function whatFell({ precip, snow }: DayFigures, units: Units): string | null {
   return `${precip.value === TRACE ? 'A trace' : valueText('precip', precip.value, units)} of precipitation fell`;
 }
 
+const STANDS_OUT_TO_PLACE = 3;
+/** Less than this can top a dry date's list, and still be no news. */
+const HEAVY_INCHES = { precip: 1, snow: 4 };
+
+/** The high, unless snow, rain or the low was rarer and among the date's top three. */
+function mostUnusual({ snow, precip, high, low }: DayFigures): Standing {
+  const standouts = [snow, precip, high, low].filter(({ element, value, rank }) => {
+    if (!rank || rank.place > STANDS_OUT_TO_PLACE) return false;
+    return !isAmount(element) || (rank.end === 'top' && value! >= HEAVY_INCHES[element]);
+  });
+  // When both were as rare, a cold day is known by its low.
+  const rarity = ({ element, rank }: Standing) =>
+    rank!.place + (element === 'high' && rank!.end === 'bottom' ? 0.5 : 0);
+  return least(standouts, rarity) ?? high;
+}
+
 export function dayHeadline(voice: Voice, figures: DayFigures): Headline {
-  const { day, high, low, percentile } = figures;
+  const { day, low, percentile } = figures;
   const fell = whatFell(figures, voice.units);
-  if (high.value === null) {
+  const { element, value, rank } = mostUnusual(figures);
+  if (value === null) {
     const what = low.value === null && !fell ? 'nothing' : 'no high';
     return {
       sentence: `The station reported ${what} that day`,
@@ -36,28 +54,31 @@ export function dayHeadline(voice: Voice, figures: DayFigures): Headline {
       tone: 'plain',
     };
   }
-  const { value, rank } = high;
-  const degrees = valueText('high', value, voice.units);
+  const figure = valueText(element, value, voice.units);
+  const opening = isAmount(element) ? `With ${figure}` : `With a ${element} of ${figure}`;
   return {
     sentence: rank
-      ? `At ${degrees}, it was ${rankText('high', value, rank)} ${dayText(day, 'MMMM D')} in the ${rank.among} years up to then`
-      : `It reached ${degrees} that day`,
+      ? `${opening}, it was ${rankText(element, value, rank)} ${dayText(day, 'MMMM D')} in the ${rank.among} years up to then`
+      : `It reached ${figure} that day`,
     detail: sentences(
-      fell,
-      percentile !== null && capitalize(percentileText(voice, 'high', percentile)),
+      !isAmount(element) && fell,
+      percentile !== null && `The high was ${percentileText(voice, 'high', percentile)}`,
     ),
     tone: percentile === null ? 'plain' : percentileBand(percentile).tone,
   };
 }
 
-/** Under a day's figure: how far from normal it is, and its rank. A dry day needs neither. */
-export function standingLines(voice: Voice, { element, value, normal, rank }: Standing): string[] {
-  if (value === null || (isAmount(element) && value === 0)) return [];
-  const departure =
-    normal !== null && !isAmount(element) && departureText(voice, element, value, normal);
-  return [departure, rank && shortRank(element, value, rank)].flatMap((line) =>
-    line ? capitalize(line) : [],
-  );
+/** Under a day's figure: its rank, and its distance from normal or else the record to beat. */
+export function standingLines(
+  voice: Voice,
+  { element, value, normal, rank, top }: Standing,
+): string[] {
+  if (value === null) return [];
+  const place = rank && shortRank(element, value, rank);
+  const lines = isAmount(element)
+    ? [value > 0 && place, top && `record then: ${valueText(element, top.value, voice.units)}`]
+    : [normal !== null && departureText(voice, element, value, normal), place];
+  return lines.flatMap((line) => (line ? capitalize(line) : []));
 }
 
 /** Why a day has no figure of its own. */

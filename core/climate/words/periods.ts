@@ -7,9 +7,9 @@ import { TRACE } from '../record';
 import type { DegreeDaySeason, TypicalMonth } from '../sections/year';
 import {
   countText,
-  departureText,
   gapText,
   monthName,
+  normalWord,
   percentileBand,
   rankText,
   seasonText,
@@ -20,28 +20,32 @@ import {
   type Voice,
 } from './phrases';
 
-/** "54.9°, 0.9° above normal", with why that cannot be said when it cannot. */
+/** "54.9°, against a normal of 54.0°", or why that cannot be said. */
 function againstNormal(voice: Voice, summary: Omit<Comparison, 'rank'>): string {
   const { measure, value, normal, isComplete } = summary;
   const figure = value === TRACE ? 'a trace' : valueText(measure, value, voice.units);
   if (!isComplete) return `${figure} (${gapText(summary).toLowerCase()})`;
-  return value === null || normal === null
-    ? figure
-    : `${figure}, ${departureText(voice, measure, value, normal)}`;
+  if (normal === null) return figure;
+  // A rank is among all years, so it could seem at odds with an average not marked as recent.
+  const usual = normalWord(voice, measure).replace('average', 'recent average');
+  return `${figure}, against a ${usual} of ${valueText(measure, normal, voice.units)}`;
 }
+
+export const precipitationText = (voice: Voice, { precip, isRunning }: Period) =>
+  sentences(
+    precip.value !== null &&
+      `Precipitation ${isRunning ? 'comes' : 'came'} to ${againstNormal(voice, precip)}`,
+  );
 
 /** `name` is "2019" or "July 1936", and `others` is "years" or "Julys". */
 export function periodHeadline(
   voice: Voice,
-  { mean, precip, isRunning }: Period,
+  { mean, isRunning }: Period,
   name: string,
   others: string,
 ): Headline {
-  const wetRank = precip.rank ? ` and ${rankText('precip', precip.value, precip.rank)}` : '';
   const detail = sentences(
-    mean.value !== null && `The mean ${isRunning ? 'is' : 'was'} ${againstNormal(voice, mean)}`,
-    precip.value !== null &&
-      `Precipitation ${isRunning ? 'comes' : 'came'} to ${againstNormal(voice, precip)}${wetRank}`,
+    mean.value !== null && `Its mean ${isRunning ? 'is' : 'was'} ${againstNormal(voice, mean)}`,
   );
   const { rank, value, missing, isComplete } = mean;
   if (rank) {
@@ -66,7 +70,7 @@ export function accumulationText(
   const name = seasonText(year, AMOUNT_STARTS[element]);
   if (total.value === null) return `There are no reports for ${name}`;
   const amount = againstNormal(voice, { ...total, measure: element, normal: normalToDate });
-  return `${name} ${isRunning ? 'has had' : 'had'} ${amount}`;
+  return isRunning ? `So far ${name} has had ${amount}` : `${name} had ${amount}`;
 }
 
 export function degreeDaysText(season: DegreeDaySeason, units: Units): string {

@@ -13,7 +13,6 @@ import {
 import { entryIn, type RecordBook, type RecordEntry, type Spell } from '../sections/records';
 import { dayText, sentences, superlative, valueText, type Headline } from './phrases';
 
-const TIES_NAMED = 3;
 const LEAST_MEASURED = { precip: 0.01, snow: 0.1 };
 
 export function recordsHeadline({ days }: RecordBook, units: Units): Headline {
@@ -37,14 +36,15 @@ export function entryLabel({ measure, end, value }: RecordEntry, period: string)
 }
 
 /** The latest few that share a record, and how many more do. */
-export function tiedText(when: number[], labelOf: (when: number) => string): string {
-  const named = when.slice(0, TIES_NAMED).map((each) => labelOf(each));
+export function tiedText(when: number[], labelOf: (when: number) => string, most = 3): string {
+  const named = when
+    .slice(0, when.length === most + 1 ? undefined : most)
+    .map((each) => labelOf(each));
   const more = when.length - named.length;
   return (more > 0 ? [...named, `${more}\u00A0more`] : named).join(' · ');
 }
 
 export function runText({ from, to }: Span): string {
-  if (from === to) return dayText(from);
   return `${dayText(from, yearOf(from) === yearOf(to) ? 'MMM D' : undefined)} to ${dayText(to)}`;
 }
 
@@ -75,7 +75,7 @@ export const seasonNouns = (units: Units): Record<SeasonKind, string> => ({
 });
 
 export const seasonDayText = (daysInto: number | null, kind: SeasonKind) =>
-  daysInto === null ? 'None' : dayText(dateInSeason(daysInto, SEASON_STARTS[kind]), 'MMM D');
+  daysInto === null ? 'None' : dayText(dateInSeason(daysInto, SEASON_STARTS[kind]), 'MMM\u00A0D');
 
 export function edgeDateText(date: EdgeDate, isOver: boolean): string {
   if (date === 'unknown') return 'Incomplete';
@@ -84,15 +84,17 @@ export function edgeDateText(date: EdgeDate, isOver: boolean): string {
 }
 
 export function seasonDatesText(
-  { kind, seasons, recent, hasTypical, first, last }: SeasonDates,
+  { kind, monthsSeen, recent, hasTypical, first, last }: SeasonDates,
   units: Units,
 ): string {
   const noun = seasonNouns(units)[kind].toLowerCase();
   const period = SEASON_STARTS[kind] === JANUARY ? 'years' : 'winters';
-  if (seasons.every((season) => season.first === 'none')) return `No ${noun} is on record here.`;
+  if (monthsSeen === 0) return `No ${noun} is on record here.`;
   if (!hasTypical) return `Too few ${period} are complete to say what is typical.`;
   const without = recent.filter((season) => season.first === 'none').length;
   return sentences(
+    monthsSeen === 12 &&
+      `It can come in any month, so a season is counted from ${seasonDayText(0, kind)}`,
     first.typical !== null &&
       last.typical !== null &&
       `The first ${noun} usually comes around ${seasonDayText(first.typical, kind)}, and the last around ${seasonDayText(last.typical, kind)}`,

@@ -24,10 +24,8 @@ export function stationFacts(
   return `${whereText(station, units)} · ${history?.isWhole ? yearsText(history.years) : listed}`;
 }
 
-export const farCaution = (station: NearbyStation, units: Units) =>
-  station.isAlike
-    ? null
-    : `This station is ${whereText(station, units)}, so its climate may differ from yours. The forecast here is the station’s.`;
+export const FAR_CAUTION =
+  'This station’s climate may differ from yours, so the forecast below is for the station.';
 
 /** Why another station might serve better. */
 export function recordCaution({ isWhole, filledYears, lastDay }: History, today: Day): string {
@@ -46,7 +44,7 @@ export function footnote({ normals, isWhole, closesInMorning, snow }: History): 
       'This station’s day ends in the morning, so an afternoon’s high is filed under the next date',
     has('normal') && `Normals are NOAA’s, for ${yearsText(NORMAL_YEARS)}`,
     has('average') &&
-      'An “average” comes from this station’s own recent years, where NOAA’s normal is not to be had',
+      'An “average” comes from this station’s own recent years, in place of NOAA’s normal',
     isWhole &&
       !normals.high &&
       `There are no normals here, and an average takes ${MIN_BASELINE_YEARS} full years`,

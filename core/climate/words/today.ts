@@ -39,16 +39,15 @@ export function todayHeadline(voice: Voice, { lead, today }: TodayFigures): Head
   const { element, day, value, normal, rank, percentile, isForecast } = lead;
   // A forecast high is today's, even where it is compared with the next date's history.
   const date = dayText(isForecast && element === 'high' ? today.day : day, 'MMMM D');
-  const subject = isForecast
-    ? `A ${element}`
-    : `${day === today.day ? 'Today' : 'Yesterday'}’s high`;
-  const opening = `${subject} of ${degrees(value)} ${isForecast ? 'would be' : 'was'}`;
+  const opening = isForecast
+    ? `A ${element} of ${degrees(value)} would be`
+    : `The latest high, ${degrees(value)}, was`;
   const departure = normal === null ? null : departureText(voice, element, value, normal);
   const tone = percentile === null ? 'plain' : percentileBand(percentile).tone;
   if (!rank) {
     const bare = isForecast
-      ? `${subject} of ${degrees(value)} is forecast`
-      : `${subject} was ${degrees(value)}`;
+      ? `A ${element} of ${degrees(value)} is forecast`
+      : `The latest high was ${degrees(value)}`;
     return { sentence: departure ? `${opening} ${departure}` : bare, detail: '', tone };
   }
   const among = `${date}${element === 'low' ? ' low' : ''} in ${rank.among} years`;
@@ -82,7 +81,7 @@ function reachText({ day, element, value, end, record }: RecordInReach, units: U
   return `${dayText(day, 'dddd')}’s ${valueText(element, value, units)} would ${verb} the ${name}, ${standing}`;
 }
 
-export function weekText(voice: Voice, { week, inReach }: TodayFigures): string {
+export function weekText(voice: Voice, { week, inReach }: TodayFigures) {
   const highs = week.map(({ high }) => high).filter(({ value }) => value !== null);
   const [expected, normal] = [
     mean(highs, (high) => high.value),
@@ -90,14 +89,17 @@ export function weekText(voice: Voice, { week, inReach }: TodayFigures): string 
   ];
   const nearest = sort(inReach, ({ end, value, record }) => signOf(end) * (record.value - value));
   const unnamed = nearest.length - RECORDS_NAMED;
-  return sentences(
+  const sentence = sentences(
     expected !== undefined &&
       normal !== undefined &&
       `Highs would run ${departureText(voice, 'high', expected, normal)}`,
+  );
+  const detail = sentences(
     ...nearest.slice(0, RECORDS_NAMED).map((record) => reachText(record, voice.units)),
     unnamed > 0 && `${countText(unnamed, 'more record')} would be within reach`,
     nearest.length === 0 && highs.some(({ rank }) => rank) && 'No record is within reach',
   );
+  return { sentence, detail };
 }
 
 export function sinceText(
@@ -105,10 +107,12 @@ export function sinceText(
   units: Units,
 ): string {
   const amount = valueText(element, value, units);
-  const subject =
-    element === 'precip' ? `With ${amount}, ${dayText(day, 'MMM D')}` : `A ${element} of ${amount}`;
-  const what = `${superlative(element, end, value)}${element === 'precip' ? ' day' : ''}`;
-  return `${subject} ${isForecast ? 'would be' : 'was'} the ${what} ${since === null ? 'on record' : `since ${dayText(since)}`}`;
+  const what = element === 'precip' ? amount : `a ${element} of ${amount}`;
+  const opening = isForecast
+    ? `${capitalize(what)} would be`
+    : `With ${what}, ${dayText(day, 'MMM D')} was`;
+  const most = `${superlative(element, end, value)} ${element === 'low' ? 'night' : 'day'}`;
+  return `${opening} the ${most} ${since === null ? 'on record' : `since ${dayText(since)}`}`;
 }
 
 export function streakText({ kind, days, longest }: Streak, voice: Voice): string {

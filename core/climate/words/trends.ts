@@ -54,7 +54,7 @@ export function countsText(
     ? `${Math.abs(trend.perDecade).toFixed(1)} ${trend.perDecade > 0 ? 'more' : 'fewer'} each decade`
     : 'no clear trend';
   return sentences(
-    `An average year has ${usual} with ${rule}`,
+    `Over the whole record, a year averages ${usual} with ${rule}`,
     trend && `Since ${trend.ends[0].when}: ${change}`,
   );
 }

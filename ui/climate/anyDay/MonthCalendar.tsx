@@ -6,7 +6,7 @@ import { addMonths, clampTo, isWithin, type Day, type Span } from '../../../core
 import { TRACE } from '../../../core/climate/record';
 import type { CalendarDay, DayFigures } from '../../../core/climate/sections/anyDay';
 import { spokenCalendarDay } from '../../../core/climate/words/anyDay';
-import { periodHeadline } from '../../../core/climate/words/periods';
+import { periodHeadline, precipitationText } from '../../../core/climate/words/periods';
 import { dayText, normalWord } from '../../../core/climate/words/phrases';
 import { RADIUS, SPACE, TOUCH_SIZE } from '../../../theme';
 import { RoundButton } from '../../buttons';
@@ -99,7 +99,7 @@ export function MonthCalendar({
       <View>
         <Text variant="row">{sentence}.</Text>
         <Text variant="small" tone="muted">
-          {detail}
+          {detail} {precipitationText(voice, month)}
         </Text>
       </View>
     </Card>

@@ -45,7 +45,7 @@ export function FirstsAndLasts() {
         isInCard
         label="Kind of day"
         options={seasonNouns(units)}
-        without={history.snow === 'unmeasured' ? 'snow' : undefined}
+        without={history.snow === 'measured' ? undefined : 'snow'}
         value={kind}
         onChange={setKind}
       />
@@ -94,7 +94,7 @@ function SeasonBars({ dates }: { dates: SeasonDates }) {
       }}
       legend={[{ label: about, color: ink(INKS[kind]), shape: 'block' }]}
     >
-      <Bars spans={spans} color={ink(INKS[kind])} opacity={0.75} />
+      <Bars spans={spans} color={ink(INKS[kind])} opacity={0.8} isSeamless />
       {EDGES.map(
         (edge) =>
           dates[edge].typical !== null && (
@@ -153,7 +153,7 @@ function ExtremeDate({ extreme: { when } }: { extreme: Extreme }) {
         <Text variant="label" tone="accent">
           {dayText(when[0]!, 'MMM D')}
         </Text>
-        <Text variant="caption">{tiedText(when, (day) => dayText(day, 'YYYY'))}</Text>
+        <Text variant="caption">{tiedText(when, (day) => dayText(day, 'YYYY'), 1)}</Text>
       </Touchable>
       {dialog}
     </>

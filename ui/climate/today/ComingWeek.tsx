@@ -1,4 +1,5 @@
 /** The week's forecast inside each date's normal and record range. */
+import { View } from 'react-native';
 import { slotAxis, valueAxis } from '../../../core/chart/axis';
 import type { TodayFigures } from '../../../core/climate/sections/today';
 import { dayText, normalWord } from '../../../core/climate/words/phrases';
@@ -7,7 +8,7 @@ import { capitalize } from '../../../core/wording';
 import { Card } from '../../Card';
 import { Chart } from '../../chart/Chart';
 import type { LegendItem } from '../../chart/Legend';
-import { Bars, Dots, Labels, Zone } from '../../chart/marks';
+import { Bars, Dots, Labels } from '../../chart/marks';
 import { Text } from '../../Text';
 import { useClimate } from '../context';
 
@@ -33,14 +34,21 @@ export function ComingWeek({ figures }: { figures: TodayFigures }) {
     { label: 'Records', color: colors.paleBand, shape: 'block' },
   ];
   if (inReach.length > 0)
-    legend.push({ label: 'Record in reach', color: colors.warningBorder, shape: 'block' });
-  const sentence = weekText(voice, figures);
+    legend.push({ label: 'Record in reach', color: colors.highlight, shape: 'dot' });
+  const { sentence, detail } = weekText(voice, figures);
 
   return (
     <Card title="The coming week">
-      {sentence !== '' && <Text variant="row">{sentence}</Text>}
+      <View>
+        {sentence !== '' && <Text variant="row">{sentence}</Text>}
+        {detail !== '' && (
+          <Text variant="small" tone="muted">
+            {detail}
+          </Text>
+        )}
+      </View>
       <Chart
-        summary={`The week’s forecast against normals and records. ${sentence}`}
+        summary={`The week’s forecast against normals and records. ${sentence} ${detail}`}
         height={240}
         x={slotAxis(
           today.day,
@@ -51,7 +59,7 @@ export function ComingWeek({ figures }: { figures: TodayFigures }) {
           'temp',
           [...records, ...normals, ...expected].flatMap(({ from, to }) => [from, to]),
           units,
-          { margin: 0.06 },
+          { margin: 0.08 },
         )}
         stops={week.map(({ day }) => day)}
         read={(index) => {
@@ -67,16 +75,18 @@ export function ComingWeek({ figures }: { figures: TodayFigures }) {
         }}
         legend={legend}
       >
-        {[...new Set(inReach.map(({ day }) => day))].map((day) => (
-          <Zone key={day} x={[day - 0.5, day + 0.5]} color={colors.warningBorder} opacity={0.6} />
-        ))}
         <Bars spans={records} color={colors.paleBand} {...COLUMN} />
         <Bars spans={normals} color={colors.band} {...COLUMN} />
+        <Dots
+          points={inReach.map(({ day, value }) => ({ x: day, y: value }))}
+          color={colors.highlight}
+          radius={8}
+        />
         <Bars spans={expected} color={colors.heading} fill={0.06} />
-        <Dots points={points('high')} color={ink('high')} radius={5.5} />
-        <Dots points={points('low')} color={ink('low')} radius={5.5} />
-        <Labels points={points('high')} color={colors.heading} side="above" />
-        <Labels points={points('low')} color={colors.heading} side="below" />
+        <Dots points={points('high')} color={ink('high')} radius={4.5} />
+        <Dots points={points('low')} color={ink('low')} radius={4.5} />
+        <Labels points={points('high')} color={colors.heading} side="above" clearance={4} />
+        <Labels points={points('low')} color={colors.heading} side="below" clearance={4} />
       </Chart>
     </Card>
   );

@@ -15,6 +15,9 @@ import { useClimate } from '../context';
 
 const TITLES = { hot: 'Hot days', freeze: 'Freezing days', wet: 'Wet days' };
 
+/** The gaps between more would be under a point wide, and shimmer. */
+const MOST_SEPARATE_BARS = 90;
+
 export function DayCounts({ kind, series }: { kind: CountedKind; series: YearlySeries }) {
   const { units, colors, ink } = useClimate();
   const { years, span, trend } = series;
@@ -52,6 +55,7 @@ export function DayCounts({ kind, series }: { kind: CountedKind; series: YearlyS
               color: isComplete ? color : colors.disabled,
             }))}
             opacity={0.85}
+            isSeamless={years.length > MOST_SEPARATE_BARS}
           />
           {trend?.isClear && (
             <Line

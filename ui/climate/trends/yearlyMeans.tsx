@@ -102,7 +102,7 @@ export function YearlyMeans({ series }: { series: YearlySeries }) {
         ]}
       >
         <Line points={points} color={colors.disabled} width={1} />
-        <Dots points={points} color={colors.muted} radius={2} />
+        <Dots points={points} color={colors.muted} radius={1.75} />
         {trend?.isClear && (
           <Line
             points={trend.ends.map(({ when, value }) => ({ x: when, y: value }))}

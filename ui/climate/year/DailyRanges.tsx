@@ -34,6 +34,7 @@ export function DailyRanges({ figures: { year, days } }: { figures: YearFigures 
         'temp',
         [...observed, ...normals, ...records].flatMap(({ from, to }) => [from, to]),
         units,
+        { margin: 0.02 },
       )}
       stops={days.map((_, x) => x)}
       read={(index) => {
@@ -58,11 +59,11 @@ export function DailyRanges({ figures: { year, days } }: { figures: YearFigures 
     >
       <Band spans={records} color={colors.paleBand} opacity={1} />
       <Band spans={normals} color={colors.band} opacity={1} />
-      <Bars spans={observed} color={colors.muted} opacity={0.45} fill={1} />
+      <Bars spans={observed} color={colors.muted} opacity={0.35} fill={1} />
       <Bars spans={outside('above')} color={ink('high')} fill={1} />
       <Bars spans={outside('below')} color={ink('low')} fill={1} />
-      <Dots points={highs} color={ink('high')} radius={3.5} />
-      <Dots points={lows} color={ink('low')} radius={3.5} />
+      <Dots points={highs} color={ink('high')} radius={3} />
+      <Dots points={lows} color={ink('low')} radius={3} />
     </Chart>
   );
 }

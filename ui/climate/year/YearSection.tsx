@@ -49,7 +49,10 @@ export function YearSection({ year: picked, onPick }: YearSectionProps) {
       >
         <DailyRanges figures={figures} />
       </Opening>
-      <RunningTotal title="Rain and melted snow" figures={figures.precip} />
+      <RunningTotal
+        title={history.snow === 'never' ? 'Rain' : 'Rain and melted snow'}
+        figures={figures.precip}
+      />
       {figures.snow && <RunningTotal title="The snow season" figures={figures.snow} />}
       {history.normals.high && <TypicalYear months={figures.typical} />}
       <Tiles>
