@@ -2,6 +2,7 @@
 import type { Town } from '../places/towns';
 import { lens, type Size } from './camera';
 import type { Insets } from './framing';
+import { distance } from './plane';
 import type { Camera, ScreenPoint } from './scene';
 import { toStage, type StagePoint } from './stage';
 import { surfaceAt, type StateModel } from './stateModel';
@@ -10,7 +11,10 @@ const CANDIDATES = 250;
 const MAX_LABELS = 6;
 
 /** Points kept clear around a name. */
-const CLEARANCE = { x: 16, y: 20 };
+const CLEARANCE = { x: 18, y: 16 };
+
+/** A town this few points from a larger one never takes its place. */
+const SUBURB_POINTS = 12;
 
 /** The width of an average letter, in heights of a line. */
 const LETTER_WIDTH = 0.44;
@@ -54,9 +58,14 @@ export function placeLabels(landmarks: Landmark[], room: LabelRoom) {
   const { size, insets, lineHeight } = room;
   const view = lens(room.camera, size);
   const labels: (LabelBox & { name: string })[] = [];
+  const larger: ScreenPoint[] = [];
   for (const { name, point, meters } of landmarks) {
     const at = view.toScreen(point, meters);
     if (!at || at.y - lineHeight < insets.top || at.y > size.height - insets.bottom) continue;
+    const isSuburb = larger.some((town) => distance(town, at) < SUBURB_POINTS);
+    if (isSuburb) continue;
+    larger.push(at);
+
     const box = { ...at, name, width: labelWidth(name, lineHeight), height: lineHeight };
     if (at.x < box.width / 2 || at.x > size.width - box.width / 2) continue;
     const crowds = (other: LabelBox) => areClose(box, other);

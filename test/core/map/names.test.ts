@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { homeCamera } from '../../../core/map/framing';
 import { atlasResource } from '../../../core/map/modelResources';
+import { distance } from '../../../core/map/plane';
 import { isInMapArea, nameSpot } from '../../../core/map/spot';
 import { toStage } from '../../../core/map/stage';
 import { placeLabels, townLandmarks } from '../../../core/map/townLabels';
@@ -55,9 +56,10 @@ describe('town names', () => {
     expect(names(placeLabels(landmarks, { ...room, camera }))).toContain('Boulder');
   });
 
-  it('keep clear of the pin', async () => {
+  it('keep clear of the pin, and no suburb stands in for a city that had no room', async () => {
     const { landmarks, room } = await colorado();
-    const taken = placeLabels(landmarks, room).slice(0, 1);
-    expect(names(placeLabels(landmarks, { ...room, taken }))).not.toContain('Denver');
+    const denver = placeLabels(landmarks, room)[0]!;
+    const labels = placeLabels(landmarks, { ...room, taken: [{ ...denver, y: denver.y - 31 }] });
+    expect(labels.filter((label) => distance(label, denver) < 12)).toEqual([]);
   });
 });
