@@ -3,7 +3,11 @@
  * through `queryOptions`; loaders and the background task await one through `get`.
  */
 import { hashKey, QueryClient, queryOptions } from '@tanstack/react-query';
-import { experimental_createQueryPersister as createQueryPersister } from '@tanstack/react-query-persist-client';
+import {
+  experimental_createQueryPersister as createQueryPersister,
+  type PersistedQuery,
+} from '@tanstack/react-query-persist-client';
+import CRC32 from 'crc-32';
 import { oncePer } from '../oncePer';
 import type { DataServices } from '../services';
 import { MINUTE_MS } from '../time';
@@ -47,6 +51,18 @@ export function isFresh(
   return now >= fetchedAt - MINUTE_MS && now - fetchedAt < ttlMin * MINUTE_MS;
 }
 
+/** A body is checked only as it arrives, so a stored one must come back exactly as it was written. */
+function withChecksum(query: PersistedQuery): string {
+  const json = JSON.stringify(query);
+  return `${CRC32.str(json)} ${json}`;
+}
+
+function ifIntact(stored: string): PersistedQuery {
+  const json = stored.slice(stored.indexOf(' ') + 1);
+  if (parseInt(stored, 10) !== CRC32.str(json)) throw new Error('The entry is damaged');
+  return JSON.parse(json) as PersistedQuery;
+}
+
 export class Cache {
   readonly client = new QueryClient({
     defaultOptions: {
@@ -66,6 +82,8 @@ export class Cache {
     this.persister = createQueryPersister({
       storage: cappedStore(services.store),
       prefix: CACHE_PREFIX,
+      serialize: withChecksum,
+      deserialize: ifIntact,
       // Parsed shapes may differ between releases.
       buster: services.device.appVersion,
       // Old data with its time stamp beats none when offline.
