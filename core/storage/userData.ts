@@ -16,7 +16,10 @@ export interface UserDataSpec<T> {
   read(stored: unknown): T;
 }
 
-const envelopeSchema = z.object({ version: z.number(), data: z.unknown() });
+const envelopeSchema = z.object({
+  version: z.number(),
+  data: z.custom<object>((data) => typeof data === 'object' && data !== null),
+});
 
 /** The items of a stored list that are whole, so that one bad item costs only itself. */
 export function validItems<T>(schema: z.ZodMiniType<T>, stored: unknown): T[] {
@@ -34,6 +37,8 @@ export class UserData<T> {
   readonly isUnsaved = new Observable(false);
 
   private readonly keys: string[];
+  /** The key that was read is written last, since it may be the only whole one. */
+  private writeOrder: string[];
   private readonly next = inTurn();
   private firstRead?: Promise<void>;
 
@@ -43,6 +48,7 @@ export class UserData<T> {
   ) {
     this.value = new Observable(spec.read(undefined));
     this.keys = [`plainair.${spec.name}`, `plainair.${spec.name}.copy`];
+    this.writeOrder = this.keys;
   }
 
   /** Rejects if the store cannot be read, which is not the same as its being empty. */
@@ -61,7 +67,7 @@ export class UserData<T> {
     await this.load();
     const before = this.value.get();
     this.value.set(change(before));
-    if (this.value.get() !== before) await this.save();
+    if (this.value.get() !== before || this.isUnsaved.get()) await this.save();
   }
 
   save(): Promise<void> {
@@ -78,13 +84,14 @@ export class UserData<T> {
   private async readStored() {
     for (const key of this.keys) {
       const envelope = parseStored(envelopeSchema, await this.store.getItem(key));
-      if (envelope) return this.value.set(this.spec.read(envelope.data));
+      if (!envelope) continue;
+      this.writeOrder = [...this.keys.filter((other) => other !== key), key];
+      return this.value.set(this.spec.read(envelope.data));
     }
   }
 
   private async write() {
     const text = JSON.stringify({ version: this.spec.version, data: this.value.get() });
-    // The copy goes first, so that it is whole before the one that is read first is touched.
-    for (const key of [...this.keys].reverse()) await this.store.setItem(key, text);
+    for (const key of this.writeOrder) await this.store.setItem(key, text);
   }
 }

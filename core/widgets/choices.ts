@@ -22,7 +22,7 @@ export interface WidgetSetupProps {
   onCancel(): void;
 }
 
-const choicesOf = oncePer(
+export const choicesOf = oncePer(
   ({ store }: DataServices) =>
     new UserData<WidgetChoice[]>(store, {
       name: 'widgetChoices',
