@@ -1,5 +1,5 @@
 /** Writes on a place's sheet: each date's first forecast, and later what was observed. */
-import { range, sum } from 'd3-array';
+import { max, range, sum } from 'd3-array';
 import { hourlyValues } from '../grid/hourlyValues';
 import type { GridForecast } from '../grid/types';
 import type { Forecast } from '../forecast/types';
@@ -33,7 +33,6 @@ function withEntry(sheet: ScoreSheet, date: IsoDate, change: (entry: ScoreEntry)
 }
 
 function withPrediction(sheet: ScoreSheet, { date, scored, value }: Prediction, madeOn: IsoDate) {
-  if (date <= madeOn) return sheet;
   const field = FIELDS[scored].forecast;
   return withEntry(sheet, date, (entry) => {
     if (entry[field] !== null) return entry;
@@ -42,33 +41,42 @@ function withPrediction(sheet: ScoreSheet, { date, scored, value }: Prediction, 
   });
 }
 
-const savePredictions = (
+/** A forecast is dated by its issue time, which a wrong clock on the phone cannot change. */
+function savePredictions(
   services: DataServices,
   place: Place,
   predictions: Prediction[],
-  madeOn: IsoDate,
-) =>
-  changeSheet(services, place, (sheet) =>
-    predictions.reduce((soFar, prediction) => withPrediction(soFar, prediction, madeOn), sheet),
+  { issued, fetchedAt }: { issued: number; fetchedAt: number },
+) {
+  const madeOn = localDate(issued, place.timeZone);
+  const seenOn = localDate(Math.max(issued, fetchedAt), place.timeZone);
+  const toCome = predictions.filter(({ date }) => date > seenOn);
+  return changeSheet(services, place, madeOn, (sheet) =>
+    toCome.reduce((soFar, prediction) => withPrediction(soFar, prediction, madeOn), sheet),
   );
+}
 
 /** A period belongs to the date on which it ends, since a night is coldest toward morning. */
-export function saveTemperatures(services: DataServices, place: Place, forecast: FetchedForecast) {
+export function saveTemperatures(
+  services: DataServices,
+  place: Place,
+  { body, fetchedAt }: FetchedForecast,
+) {
   const zone = place.timeZone;
-  const predictions = forecast.body.periods.flatMap(({ end, isDaytime, temp }): Prediction[] =>
+  const predictions = body.periods.flatMap(({ end, isDaytime, temp }): Prediction[] =>
     temp === null
       ? []
       : [{ date: localDate(end, zone), scored: isDaytime ? 'high' : 'low', value: temp }],
   );
-  return savePredictions(services, place, predictions, localDate(forecast.fetchedAt, zone));
+  return savePredictions(services, place, predictions, { issued: body.issued, fetchedAt });
 }
 
 /** Only for the dates whose every hour the grid covers. */
 export function savePrecipitation(services: DataServices, place: Place, grid: GridForecast) {
   const zone = place.timeZone;
-  const madeOn = localDate(grid.start, zone);
+  const firstDate = localDate(grid.start, zone);
   const predictions = range(grid.hours.qpf.length / 24).flatMap((day): Prediction[] => {
-    const date = addDays(madeOn, day + 1);
+    const date = addDays(firstDate, day + 1);
     const hours = hourlyValues(
       grid,
       'qpf',
@@ -79,7 +87,10 @@ export function savePrecipitation(services: DataServices, place: Place, grid: Gr
     // Gauges report hundredths of an inch.
     return [{ date, scored: 'precip', value: Number(sum(hours, (hour) => hour.value).toFixed(2)) }];
   });
-  return savePredictions(services, place, predictions, madeOn);
+  return savePredictions(services, place, predictions, {
+    issued: grid.issued,
+    fetchedAt: grid.start,
+  });
 }
 
 function withStation(sheet: ScoreSheet, station: ScoreStation): ScoreSheet {
@@ -97,12 +108,16 @@ const withObservedDay = (sheet: ScoreSheet, day: ObservedDay) =>
     obsPrecip: day.precip ?? entry.obsPrecip,
   }));
 
+/** At least one of the days has a high. */
 export const saveObservedDays = (
   services: DataServices,
   place: Place,
   station: ScoreStation,
   days: ObservedDay[],
 ) =>
-  changeSheet(services, place, (sheet) =>
-    days.reduce(withObservedDay, withStation(sheet, station)),
+  changeSheet(
+    services,
+    place,
+    max(days, ({ date, high }) => (high === null ? null : date))!,
+    (sheet) => days.reduce(withObservedDay, withStation(sheet, station)),
   );

@@ -81,18 +81,23 @@ const withoutDatesBefore = (oldest: IsoDate, sheets: ScoreSheet[]) =>
     .map((sheet) => ({ ...sheet, entries: sheet.entries.filter(({ date }) => date >= oldest) }))
     .filter(({ entries }) => entries.length > 0);
 
-/** Writes only when something has changed, and then drops every place's expired entries. */
+/**
+ * Writes only when something has changed, and then drops every place's expired entries. They expire
+ * by `reached`, a date that a service has given, since the phone's clock may have jumped ahead.
+ */
 export const changeSheet = (
   services: DataServices,
   place: Place,
+  reached: IsoDate,
   change: (sheet: ScoreSheet) => ScoreSheet,
 ) =>
   scoreSheetsOf(services).update((sheets) => {
     const before = sheetFor(sheets, place);
     const after = change(before);
     if (JSON.stringify(after) === JSON.stringify(before)) return sheets;
+    const today = localDate(services.now(), place.timeZone);
     return withoutDatesBefore(
-      addDays(localDate(services.now(), place.timeZone), -DAYS_KEPT),
+      addDays(reached < today ? reached : today, -DAYS_KEPT),
       sheets.includes(before)
         ? sheets.map((sheet) => (sheet === before ? after : sheet))
         : [...withRoomFor(after, sheets), after],
