@@ -1,8 +1,10 @@
 /** The place that follows the phone, and what becomes of it when the permission goes. */
 import { milesBetween } from '../geo';
+import { oncePer } from '../oncePer';
 import type { Services } from '../services';
 import { changeSettings, settingsOf } from '../settings';
 import { withDeadline } from '../sources/request';
+import { inTurn } from '../storage/inTurn';
 import { describePlace, lookupProblem } from './addPlace';
 import { deletePlace, DEVICE_PLACE_ID, placesOf, savePlace } from './savedPlaces';
 
@@ -13,6 +15,11 @@ const STILL_THERE_MILES = 0.6;
 export type LocateOutcome =
   { kind: 'found' } | { kind: 'denied'; isBlocked: boolean } | { kind: 'failed'; problem: string };
 
+const NOT_FOUND: LocateOutcome = {
+  kind: 'failed',
+  problem: 'Your phone could not find its location',
+};
+
 const readPosition = ({ locator }: Services) =>
   withDeadline(POSITION_TIMEOUT_MS, undefined, () => locator.position()).catch(() => null);
 
@@ -20,13 +27,14 @@ export const stopFollowingDevice = (services: Services) => deletePlace(services,
 
 /** At the user's request, so it asks each time: "only this time" is not a refusal for good. */
 export async function startFollowingDevice(services: Services): Promise<LocateOutcome> {
-  const permission = await services.locator.askPermission();
+  const permission = await services.locator.askPermission().catch(() => null);
+  if (!permission) return NOT_FOUND;
   if (permission !== 'granted') {
     await stopFollowingDevice(services);
     return { kind: 'denied', isBlocked: permission === 'blocked' };
   }
   const position = await readPosition(services);
-  if (!position) return { kind: 'failed', problem: 'Your phone could not find its location' };
+  if (!position) return NOT_FOUND;
   try {
     await savePlace(services, (await describePlace(services, DEVICE_PLACE_ID, position)).place);
   } catch (error) {
@@ -36,11 +44,18 @@ export async function startFollowingDevice(services: Services): Promise<LocateOu
   return { kind: 'found' };
 }
 
+/** Checks take turns, so that a slow lookup of an older position cannot land on a newer one. */
+const checksOf = oncePer((_: Services) => inTurn());
+
 /** Moves the place with the phone, and never prompts. After a failure the last town stays. */
-export async function followDevice(services: Services): Promise<'revoked' | undefined> {
+export const followDevice = (services: Services) => checksOf(services)(() => checkDevice(services));
+
+async function checkDevice(services: Services): Promise<'revoked' | undefined> {
   const isFollowing = async () => (await settingsOf(services).load()).locationMode === 'device';
   if (!(await isFollowing())) return;
-  if ((await services.locator.permission()) !== 'granted') {
+  const permission = await services.locator.permission().catch(() => null);
+  if (!permission) return;
+  if (permission !== 'granted') {
     await stopFollowingDevice(services);
     return 'revoked';
   }
