@@ -1,6 +1,4 @@
 import { DayScreen } from '../ui/home/DayScreen';
-import { WithPlace } from '../ui/WithPlace';
+import { withActivePlace } from '../ui/withActivePlace';
 
-export default function Day() {
-  return <WithPlace screen={DayScreen} />;
-}
+export default withActivePlace(DayScreen);

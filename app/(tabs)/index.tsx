@@ -1,6 +1,4 @@
 import { HomeScreen } from '../../ui/home/HomeScreen';
-import { WithPlace } from '../../ui/WithPlace';
+import { withActivePlace } from '../../ui/withActivePlace';
 
-export default function Home() {
-  return <WithPlace screen={HomeScreen} />;
-}
+export default withActivePlace(HomeScreen);

@@ -1,12 +1,4 @@
-import { lazy, Suspense } from 'react';
-import { WithPlace } from '../../ui/WithPlace';
+import { lazy } from 'react';
+import { withActivePlace } from '../../ui/withActivePlace';
 
-const MapScreen = lazy(() => import('../../ui/map/MapScreen'));
-
-export default function MapRoute() {
-  return (
-    <Suspense>
-      <WithPlace screen={MapScreen} />
-    </Suspense>
-  );
-}
+export default withActivePlace(lazy(() => import('../../ui/map/MapScreen')));

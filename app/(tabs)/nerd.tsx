@@ -1,6 +1,4 @@
 import { NerdScreen } from '../../ui/nerd/NerdScreen';
-import { WithPlace } from '../../ui/WithPlace';
+import { withActivePlace } from '../../ui/withActivePlace';
 
-export default function Nerd() {
-  return <WithPlace screen={NerdScreen} />;
-}
+export default withActivePlace(NerdScreen);

@@ -1,12 +1,4 @@
-import { lazy, Suspense } from 'react';
-import { WithPlace } from '../../ui/WithPlace';
+import { lazy } from 'react';
+import { withActivePlace } from '../../ui/withActivePlace';
 
-const ChartsScreen = lazy(() => import('../../ui/hourlyCharts/ChartsScreen'));
-
-export default function ChartsRoute() {
-  return (
-    <Suspense>
-      <WithPlace screen={ChartsScreen} />
-    </Suspense>
-  );
-}
+export default withActivePlace(lazy(() => import('../../ui/hourlyCharts/ChartsScreen')));

@@ -1,12 +1,4 @@
-import { lazy, Suspense } from 'react';
-import { WithPlace } from '../../ui/WithPlace';
+import { lazy } from 'react';
+import { withActivePlace } from '../../ui/withActivePlace';
 
-const ClimateScreen = lazy(() => import('../../ui/climate/ClimateScreen'));
-
-export default function Climate() {
-  return (
-    <Suspense>
-      <WithPlace screen={ClimateScreen} />
-    </Suspense>
-  );
-}
+export default withActivePlace(lazy(() => import('../../ui/climate/ClimateScreen')));

@@ -1,12 +1,4 @@
-import { lazy, Suspense } from 'react';
-import { WithPlace } from '../../ui/WithPlace';
+import { lazy } from 'react';
+import { withActivePlace } from '../../ui/withActivePlace';
 
-const NotesScreen = lazy(() => import('../../ui/notes/NotesScreen'));
-
-export default function NotesRoute() {
-  return (
-    <Suspense>
-      <WithPlace screen={NotesScreen} />
-    </Suspense>
-  );
-}
+export default withActivePlace(lazy(() => import('../../ui/notes/NotesScreen')));

@@ -1,12 +1,4 @@
-import { lazy, Suspense } from 'react';
-import { WithPlace } from '../../ui/WithPlace';
+import { lazy } from 'react';
+import { withActivePlace } from '../../ui/withActivePlace';
 
-const ScorecardScreen = lazy(() => import('../../ui/scorecard/ScorecardScreen'));
-
-export default function ScorecardRoute() {
-  return (
-    <Suspense>
-      <WithPlace screen={ScorecardScreen} />
-    </Suspense>
-  );
-}
+export default withActivePlace(lazy(() => import('../../ui/scorecard/ScorecardScreen')));

@@ -1,12 +1,4 @@
-import { lazy, Suspense } from 'react';
-import { WithPlace } from '../../ui/WithPlace';
+import { lazy } from 'react';
+import { withActivePlace } from '../../ui/withActivePlace';
 
-const SunScreen = lazy(() => import('../../ui/sun/SunScreen'));
-
-export default function SunRoute() {
-  return (
-    <Suspense>
-      <WithPlace screen={SunScreen} />
-    </Suspense>
-  );
-}
+export default withActivePlace(lazy(() => import('../../ui/sun/SunScreen')));

@@ -1,12 +1,4 @@
-import { lazy, Suspense } from 'react';
-import { WithPlace } from '../../../ui/WithPlace';
+import { lazy } from 'react';
+import { withActivePlace } from '../../../ui/withActivePlace';
 
-const StationScreen = lazy(() => import('../../../ui/stations/StationScreen'));
-
-export default function StationRoute() {
-  return (
-    <Suspense>
-      <WithPlace screen={StationScreen} />
-    </Suspense>
-  );
-}
+export default withActivePlace(lazy(() => import('../../../ui/stations/StationScreen')));

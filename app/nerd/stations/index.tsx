@@ -1,12 +1,4 @@
-import { lazy, Suspense } from 'react';
-import { WithPlace } from '../../../ui/WithPlace';
+import { lazy } from 'react';
+import { withActivePlace } from '../../../ui/withActivePlace';
 
-const StationsScreen = lazy(() => import('../../../ui/stations/StationsScreen'));
-
-export default function StationsRoute() {
-  return (
-    <Suspense>
-      <WithPlace screen={StationsScreen} />
-    </Suspense>
-  );
-}
+export default withActivePlace(lazy(() => import('../../../ui/stations/StationsScreen')));

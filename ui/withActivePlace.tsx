@@ -1,15 +1,20 @@
 import { router } from 'expo-router';
-import type { ComponentType } from 'react';
+import { Suspense, type ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Place } from '../core/places/place';
 import { useActivePlace } from '../state/userData';
 import { TabPage } from './Page';
 import { MessageCard } from './statusCards';
 
-/** Shows a screen for the active place, or asks for a place when there is none. */
-export function WithPlace({ screen: Screen }: { screen: ComponentType<{ place: Place }> }) {
-  const place = useActivePlace();
-  if (place) return <Screen place={place} />;
+/** Makes a route of a screen that needs a place. The screen's code may load on first use. */
+export function withActivePlace(Screen: ComponentType<{ place: Place }>) {
+  return function PlaceRoute() {
+    const place = useActivePlace();
+    return <Suspense>{place ? <Screen place={place} /> : <NoPlace />}</Suspense>;
+  };
+}
+
+function NoPlace() {
   return (
     <TabPage>
       <View style={styles.centered}>
