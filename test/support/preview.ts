@@ -16,8 +16,8 @@ export interface Visit {
   places?: Place[];
   settings?: Partial<Settings>;
   options?: Partial<PreviewOptions>;
-  /** The clock stands still at this time, and timers run as usual. */
-  now?: number;
+  /** The clock stands still at this time, and timers run as usual. Null leaves the real clock. */
+  now?: number | null;
   /** Turns live mode on, and answers each request that leaves the page. */
   live?: Fetch;
 }
@@ -33,7 +33,7 @@ export async function openApp(page: Page, visit: Visit = {}): Promise<void> {
   await page.addInitScript((seeded) => {
     if (localStorage.length === 0) Object.assign(localStorage, seeded);
   }, items);
-  await page.clock.setFixedTime(now);
+  if (now !== null) await page.clock.setFixedTime(now);
   if (live) await answerRequests(page, live);
   await page.goto(path);
 }
