@@ -1,5 +1,6 @@
 /** The user's settings and places, as screens read them. */
 import { useEffect, useState, useSyncExternalStore } from 'react';
+import { readForLaunch } from '../core/launch';
 import type { Observable } from '../core/observable';
 import { activePlace, placesOf } from '../core/places/savedPlaces';
 import { changeSettings, settingsOf, type Settings } from '../core/settings';
@@ -27,7 +28,7 @@ export function useFirstRead() {
   const [status, setStatus] = useState<'reading' | 'done' | 'failed'>('reading');
   useEffect(() => {
     if (status !== 'reading') return;
-    Promise.all([settingsOf(services).load(), placesOf(services).load()]).then(
+    readForLaunch(services).then(
       () => setStatus('done'),
       () => setStatus('failed'),
     );

@@ -1,14 +1,15 @@
 /** Our colors and type, in the shape that react-native-paper's controls read. */
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Importing MD3DarkTheme would defeat Paper's Babel plugin, and load every control at launch.
+import { configureFonts, DefaultTheme as base } from 'react-native-paper';
 import type { Theme } from '.';
 import { FONT, TYPE } from './tokens';
 
 const fonts = configureFonts({ config: { fontFamily: FONT.regular, fontWeight: 'normal' } });
 
-export function paperTheme({ look, colors }: Theme): MD3Theme {
-  const base = look === 'dark' ? MD3DarkTheme : MD3LightTheme;
+export function paperTheme({ look, colors }: Theme): typeof base {
   return {
     ...base,
+    dark: look === 'dark',
     fonts: {
       ...fonts,
       labelLarge: { ...fonts.labelLarge, ...TYPE.row },
@@ -22,6 +23,7 @@ export function paperTheme({ look, colors }: Theme): MD3Theme {
       onSecondaryContainer: colors.accent,
       background: colors.card,
       surface: colors.card,
+      surfaceVariant: colors.track,
       onSurface: colors.heading,
       onSurfaceVariant: colors.muted,
       outline: colors.muted,

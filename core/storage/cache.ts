@@ -126,6 +126,12 @@ export class Cache {
     );
   }
 
+  /** Brings a stored entry into memory, so that a screen has it in its very first frame. */
+  async restore<T>(resource: Resource<T>): Promise<void> {
+    const stored = await this.peek(resource);
+    if (stored) this.client.setQueryData([resource.key], (newer) => newer ?? stored);
+  }
+
   /** Loads again an entry that `get` gave and that turned out to be wrong. */
   renew<T>(resource: Resource<T>): Promise<CacheEntry<T>> {
     return this.client.query({ ...this.queryOptions(resource), staleTime: 0 });

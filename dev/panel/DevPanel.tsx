@@ -7,10 +7,11 @@ import { SAMPLE_SOURCES, SOURCE_IDS } from '../sources/catalog';
 import type { Fault } from '../sources/sampleFetch';
 import { widgets } from '../widgets/host';
 import { SCENARIOS, type ScenarioId } from '../world/scenarios';
-import { eraseScorecard, fillPastWeek } from './scorecard';
 import './preview.css';
 
 const WidgetPreviews = lazy(() => import('../widgets/WidgetPreviews'));
+const eraseScorecard = async () => (await import('./scorecard')).eraseScorecard();
+const fillPastWeek = async () => (await import('./scorecard')).fillPastWeek();
 
 const FAULT_LABELS = [
   ['', 'Answers'],

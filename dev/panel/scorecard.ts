@@ -5,10 +5,10 @@ import { scoreSheetsOf } from '../../core/scorecard/sheets';
 import { settingsOf } from '../../core/settings';
 import { DAY_MS } from '../../core/time';
 import { previewServices } from '../services';
-import { sampleFetch } from '../sources/sampleFetch';
 
 /** Runs what the background task runs for the active place, once on each of the last eight days. */
 export async function fillPastWeek(): Promise<void> {
+  const { sampleFetch } = await import('../sources/sampleFetch');
   let daysAgo = 8;
   const now = () => Date.now() - daysAgo * DAY_MS;
   const present = previewServices();

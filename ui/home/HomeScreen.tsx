@@ -12,12 +12,15 @@ import { FailureCard, Loaded, LoadingCard } from '../statusCards';
 import { Headline } from './Headline';
 import { HourCells } from './HourCells';
 import { PlaceSwipe } from './PlaceSwipe';
+import { useHasPainted } from './useHasPainted';
 import { WeekCard } from './WeekCard';
 
 export function HomeScreen({ place }: { place: Place }) {
   const { forecast, hourly, atHand, outlook, refresh } = useWeather(place);
   const { detailLevel } = useSettings();
   const isBare = detailLevel === 'superBasic';
+  // The sentence is drawn first, and the hours and the week follow without holding it up.
+  const showsDetail = useHasPainted() && !isBare;
   const hasForecast = outlook.sentence !== null;
   // When only the forecast has failed, the temperature and the hours still show.
   const hasAnything = hasForecast || (!forecast.isFetching && outlook.current.temp !== null);
@@ -30,7 +33,7 @@ export function HomeScreen({ place }: { place: Place }) {
         {hasForecast && <FreshnessNotice view={forecast} zone={place.timeZone} />}
         {hasForecast && oldWarning && <Notice text={oldWarning} />}
         {hasAnything && <Headline outlook={outlook} isBare={isBare} />}
-        {hasAnything && !isBare && (
+        {hasAnything && showsDetail && (
           <Loaded view={hourly} loadingLabel="Getting the hours">
             {() => (
               <HourCells
@@ -42,11 +45,11 @@ export function HomeScreen({ place }: { place: Place }) {
             )}
           </Loaded>
         )}
-        {hasForecast && !isBare && <WeekCard days={outlook.days} today={outlook.today} />}
+        {hasForecast && showsDetail && <WeekCard days={outlook.days} today={outlook.today} />}
         {!hasForecast && forecast.isFetching && <LoadingCard label="Getting the forecast" />}
         {!hasForecast && !forecast.isFetching && <FailureCard onRetry={refresh} />}
-        {detailLevel === 'nerd' && <NerdLink />}
-        {hasForecast && <UpdatedStamp view={forecast} />}
+        {showsDetail && detailLevel === 'nerd' && <NerdLink />}
+        {hasForecast && (showsDetail || isBare) && <UpdatedStamp view={forecast} />}
       </PlaceSwipe>
     </TabPage>
   );
