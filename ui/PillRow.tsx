@@ -38,11 +38,9 @@ export function PillRow<T extends string>({
 
   const chosen = boxes[value];
   useEffect(() => {
-    if (chosen)
-      scroller.current?.scrollTo({
-        x: Math.max(0, chosen.x + (chosen.width - width) / 2),
-        animated,
-      });
+    if (!chosen || width === 0) return;
+    const x = Math.max(0, chosen.x + (chosen.width - width) / 2);
+    scroller.current?.scrollTo({ x, animated });
   }, [chosen, width, animated]);
 
   const offered = (Object.keys(options) as T[]).filter((option) => option !== without);

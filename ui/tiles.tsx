@@ -1,11 +1,10 @@
 /** Figure tiles: two to a row, or one when large text needs the room. */
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RADIUS, SHADOW, SPACE, useTheme } from '../theme';
 import { Text } from './Text';
+import { useIsTextLarge } from './textScale';
 import { Touchable } from './Touchable';
-
-const ONE_TO_A_ROW_FROM_SCALE = 1.4;
 
 export function Tiles({ children }: { children: ReactNode }) {
   return <View style={styles.tiles}>{children}</View>;
@@ -23,7 +22,7 @@ export interface TileProps {
 
 export function Tile({ label, caption, onPress, testID, children }: TileProps) {
   const { colors } = useTheme();
-  const flexBasis = useWindowDimensions().fontScale < ONE_TO_A_ROW_FROM_SCALE ? '40%' : '100%';
+  const flexBasis = useIsTextLarge() ? '100%' : '40%';
   const content = (
     <>
       <Text variant="section" centered>

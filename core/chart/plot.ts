@@ -39,7 +39,7 @@ export function placeLabels(ticks: Tick[], plot: Plot): Tick[] {
     label: tick.label,
     at: Math.max(half(tick), Math.min(plot.right - half(tick), plot.x(tick.at))),
   }));
-  const areApart = (a: Tick, b?: Tick) => !b || b.at - a.at >= half(a) + half(b) + LABEL_GAP / 2;
+  const areApart = (a: Tick, b?: Tick) => !b || b.at - a.at >= half(a) + half(b) + LABEL_GAP;
   for (let every = 1; ; every++) {
     const kept = placed.filter((_, index) => index % every === 0);
     if (kept.every((tick, index) => areApart(tick, kept[index + 1]))) return kept;

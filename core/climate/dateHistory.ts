@@ -45,7 +45,7 @@ export function inEarlierYears(history: History, element: Element, day: Day): Da
 }
 
 /** No rain or snow at all is never a record. */
-export const recordAmong = (list: Dated[], element: Element, end: End) =>
+const recordAmong = (list: Dated[], element: Element, end: End) =>
   extremeOf(isAmount(element) ? list.filter(({ value }) => value > 0) : list, end);
 
 export function standingOf(

@@ -23,7 +23,7 @@ const WELL_FILLED_MISSES = 36;
 const UNRECORDED: MonthSummary = { value: null, missing: 31, isComplete: false, days: 31 };
 
 /** A month that is still running is never complete, however few days it has left. */
-export function summarizeMonth(record: DailyRecord, measure: Measure, span: Span): MonthSummary {
+function summarizeMonth(record: DailyRecord, measure: Measure, span: Span): MonthSummary {
   const mayMiss = span.to > daysOf(record).to ? 0 : MAY_MISS_IN_MONTH[kindOf(measure)];
   const { value, missing, isComplete } = judged(tally(record, measure, span), mayMiss);
   return { value, missing, isComplete, days: lengthOf(span) };

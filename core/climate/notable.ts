@@ -25,6 +25,8 @@ export interface Since extends Reading {
 const NOTABLE_SINCE_DAYS = 45;
 const LIKELY_RIVAL_DAYS = 14;
 const NOTABLE_RUNS = { hot: 3, noThaw: 3, freeze: 10, dry: 10, wet: 5 };
+/** Ten dry days are news in New York, and none in Phoenix. */
+const NOTABLE_SHARE_OF_RECORD = 0.25;
 const NOTABLE_DEPARTURE_RUN = 7;
 
 export interface Streak {
@@ -70,8 +72,8 @@ export function* runningStreaks(history: History): SlicedWork<Streak[]> {
   for (const kind of Object.keys(NOTABLE_RUNS) as (keyof typeof NOTABLE_RUNS)[]) {
     const days = daysInARow((day) => isOfKind(record, kind, day));
     if (days < NOTABLE_RUNS[kind]) continue;
-    const [longest] = yield* longestRuns(record, kind);
-    streaks.push({ kind, days, longest: lengthOf(longest!) });
+    const longest = lengthOf((yield* longestRuns(record, kind))[0]!);
+    if (days >= longest * NOTABLE_SHARE_OF_RECORD) streaks.push({ kind, days, longest });
   }
   const side = Math.sign(departure(lastDay));
   const days = daysInARow((day) => side * departure(day) > 0);

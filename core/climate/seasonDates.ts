@@ -24,7 +24,8 @@ import { dated, extremeOf, type Extreme } from './ranks';
 
 export const SEASON_STARTS = { freeze: JULY, hardFreeze: JULY, snow: JULY, hot: JANUARY };
 export type SeasonKind = keyof typeof SEASON_STARTS;
-export type Edge = 'first' | 'last';
+export const EDGES = ['first', 'last'] as const;
+export type Edge = (typeof EDGES)[number];
 
 /** "unknown" when gaps in the record could hide the true date. */
 export type EdgeDate = Day | 'none' | 'unknown';

@@ -110,7 +110,7 @@ test.describe('with real records', () => {
     await expect(sentenceOf(page)).toContainText('With 69.3 cm, it was the snowiest January 23');
 
     for (const name of [/pick another day/, '1976', 'February', '29']) await press(page, name);
-    await expect(sentenceOf(page)).toContainText('February 29 in the 26 years up to then');
+    await expect(sentenceOf(page)).toContainText('February 29 in 26 years');
     const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
     expect(violations).toEqual([]);
     await press(page, 'Back');

@@ -56,7 +56,7 @@ function denverNormals() {
 }
 
 /** The site and its thread, if it has one. Only Denver has normals. */
-export function sampleStations(site: SampleSite, until?: IsoDate): WireStation[] {
+function sampleStations(site: SampleSite, until?: IsoDate): WireStation[] {
   const { sid, thread, ...meta } = SITES[site];
   const rows = dailyRows(site);
   const from = dayOf(rows[0]![0]!);

@@ -2,14 +2,15 @@
 import { range, sort } from 'd3-array';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Standing } from '../../core/climate/dateHistory';
 import { barScale, nudgeToward, spreadLabels } from '../../core/climate/recordBar';
 import { normalWord } from '../../core/climate/words/phrases';
 import { temperatureFill } from '../../core/temperatureRamp';
 import { capitalize } from '../../core/wording';
-import { MAX_TEXT_SCALE, RADIUS, SPACE } from '../../theme';
+import { RADIUS, SPACE } from '../../theme';
 import { Text } from '../Text';
+import { useTextScale } from '../textScale';
 import { useClimate } from './context';
 
 const SIZES = { record: 8, normal: 22, pin: 18, label: 62 };
@@ -26,7 +27,8 @@ export interface RecordBarProps {
 export function RecordBar({ high, low, pins, isPast }: RecordBarProps) {
   const { voice, colors, text } = useClimate();
   const [width, setWidth] = useState(0);
-  const labelWidth = SIZES.label * Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
+  const textScale = useTextScale();
+  const labelWidth = SIZES.label * textScale;
 
   const known = pins.flatMap(({ label, value }) => (value === null ? [] : { label, value }));
   const marks = sort(known, ({ value }) => value);
@@ -59,7 +61,7 @@ export function RecordBar({ high, low, pins, isPast }: RecordBarProps) {
     );
   }
   const caption = (name: string, figure: string, textAlign: 'left' | 'center' | 'right') => (
-    <View style={[styles.caption, textAlign === 'center' && { left: nudge }]}>
+    <View style={[styles.caption, textAlign === 'center' && textScale <= 1 && { left: nudge }]}>
       <Text variant="label" style={{ textAlign }}>
         {figure}
       </Text>
@@ -88,6 +90,7 @@ export function RecordBar({ high, low, pins, isPast }: RecordBarProps) {
         ))}
       </View>
       <View style={styles.track}>
+        <View style={[styles.rail, { backgroundColor: colors.band }]} />
         {stretch(coldest, warmest, SIZES.record)}
         {stretch(low.normal, high.normal, SIZES.normal)}
         {marks.map(({ label, value }) => (
@@ -126,6 +129,7 @@ const styles = StyleSheet.create({
   unmeasured: { opacity: 0 },
   row: { flexDirection: 'row' },
   track: { height: SIZES.normal + SPACE.xs, justifyContent: 'center' },
+  rail: { height: 2, marginHorizontal: SIZES.normal / 2 },
   piece: { position: 'absolute', borderRadius: RADIUS.pill },
   pin: { width: SIZES.pin, height: SIZES.pin, borderWidth: 3 },
   caption: { flex: 1 },

@@ -1,13 +1,14 @@
 /** The ways to pick in Climate: a dialog, a grid of choices for it, and a stepper that opens one. */
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { allIn, type Span } from '../../core/climate/calendar';
 import { useServices } from '../../state/services';
-import { MAX_TEXT_SCALE, ON_SKY, RADIUS, SPACE, TOUCH_SIZE, useTheme } from '../../theme';
+import { ON_SKY, RADIUS, SPACE, TOUCH_SIZE, useTheme } from '../../theme';
 import { RoundButton } from '../buttons';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+import { useTextScale } from '../textScale';
 import { Touchable } from '../Touchable';
 
 export interface PickerDialogProps {
@@ -54,7 +55,7 @@ export interface ChoiceGridProps {
 
 export function ChoiceGrid({ choices, labelOf, columns, current, onPick }: ChoiceGridProps) {
   const { colors } = useTheme();
-  const textScale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
+  const textScale = useTextScale();
   const width = `${Math.floor(100 / Math.round(columns / textScale))}%` as const;
   return (
     <View style={styles.grid}>

@@ -52,6 +52,6 @@ export const NERD_TOOLS: NerdTool[] = [
     route: '/nerd/climate',
     icon: 'calendar',
     label: 'Climate',
-    hint: 'Is this normal? Records, trends and any past day',
+    hint: 'Normals, records, trends and any day',
   },
 ];

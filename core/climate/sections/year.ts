@@ -148,7 +148,7 @@ function degreeDaySeason(
   return { ...degreeDays(record, kind, span), year, isRunning: span.to < whole.to, average };
 }
 
-export const typicalMonths = ({ normals }: History): TypicalMonth[] =>
+const typicalMonths = ({ normals }: History): TypicalMonth[] =>
   MONTHS.map((month) =>
     byElement((element) => normalOver(normals, element, monthSpan(LEAP_YEAR, month))),
   );

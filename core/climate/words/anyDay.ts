@@ -58,7 +58,7 @@ export function dayHeadline(voice: Voice, figures: DayFigures): Headline {
   const opening = isAmount(element) ? `With ${figure}` : `With a ${element} of ${figure}`;
   return {
     sentence: rank
-      ? `${opening}, it was ${rankText(element, value, rank)} ${dayText(day, 'MMMM D')} in the ${rank.among} years up to then`
+      ? `${opening}, it was ${rankText(element, value, rank)} ${dayText(day, 'MMMM D')} in ${rank.among} years`
       : `It reached ${figure} that day`,
     detail: sentences(
       !isAmount(element) && fell,

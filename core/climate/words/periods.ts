@@ -51,11 +51,10 @@ export function periodHeadline(
   if (rank) {
     const sentence = `${name} ${isRunning ? 'so far is' : 'was'} ${rankText('mean', value, rank)} of ${rank.among} ${others}`;
     const fromEnd = (rank.place - 0.5) / rank.among;
-    return {
-      sentence,
-      detail,
-      tone: percentileBand(rank.end === 'top' ? 1 - fromEnd : fromEnd).tone,
-    };
+    const { tone } = percentileBand(rank.end === 'top' ? 1 - fromEnd : fromEnd);
+    // A year can rank high among all years, and still be under today's normal.
+    const isMixed = mean.normal !== null && (rank.end === 'top') === value! < mean.normal;
+    return { sentence, detail, tone: isMixed ? 'plain' : tone };
   }
   const plain = (sentence: string): Headline => ({ sentence, detail, tone: 'plain' });
   if (value === null) return plain(`No temperatures were reported in ${name}`);

@@ -43,6 +43,8 @@ export const countText = (count: number, noun: string) =>
 export const seasonText = (year: number, startMonth: number) =>
   startMonth === JANUARY ? `${year}` : `${year}–${String(year + 1).slice(-2)}`;
 
+export const soFar = (name: string, isRunning: boolean) => (isRunning ? `${name} so far` : name);
+
 /** Every year that holds a date's record. */
 export const recordYears = ({ when }: Extreme) => when.map(yearOf).join(', ');
 

@@ -7,11 +7,20 @@ import {
   dateInSeason,
   SEASON_STARTS,
   type EdgeDate,
+  type Season,
   type SeasonDates,
   type SeasonKind,
 } from '../seasonDates';
 import { entryIn, type RecordBook, type RecordEntry, type Spell } from '../sections/records';
-import { dayText, sentences, superlative, valueText, type Headline } from './phrases';
+import {
+  dayText,
+  seasonText,
+  sentences,
+  soFar,
+  superlative,
+  valueText,
+  type Headline,
+} from './phrases';
 
 const LEAST_MEASURED = { precip: 0.01, snow: 0.1 };
 
@@ -41,7 +50,9 @@ export function tiedText(when: number[], labelOf: (when: number) => string, most
     .slice(0, when.length === most + 1 ? undefined : most)
     .map((each) => labelOf(each));
   const more = when.length - named.length;
-  return (more > 0 ? [...named, `${more}\u00A0more`] : named).join(' · ');
+  if (more > 0) named.push(`${more} more`);
+  // Lines break between the dates, and not inside one.
+  return named.map((label) => label.replace(/ (?!to )/g, '\u00A0')).join(' · ');
 }
 
 export function runText({ from, to }: Span): string {
@@ -73,6 +84,9 @@ export const seasonNouns = (units: Units): Record<SeasonKind, string> => ({
   snow: 'Snow',
   hot: `${valueText('high', HOT, units)} day`,
 });
+
+export const seasonTitle = ({ year, isOver }: Season, kind: SeasonKind) =>
+  soFar(seasonText(year, SEASON_STARTS[kind]), !isOver);
 
 export const seasonDayText = (daysInto: number | null, kind: SeasonKind) =>
   daysInto === null ? 'None' : dayText(dateInSeason(daysInto, SEASON_STARTS[kind]), 'MMM\u00A0D');

@@ -38,7 +38,13 @@ export function recordCaution({ isWhole, filledYears, lastDay }: History, today:
 }
 
 export function footnote({ normals, isWhole, closesInMorning, snow }: History): string {
-  const has = (word: string) => Object.values(normals).some((normal) => normal?.word === word);
+  const shown = [
+    normals.high,
+    normals.low,
+    normals.precip,
+    snow === 'measured' ? normals.snow : null,
+  ];
+  const has = (word: string) => shown.some((normal) => normal?.word === word);
   return sentences(
     closesInMorning &&
       'This station’s day ends in the morning, so an afternoon’s high is filed under the next date',

@@ -10,7 +10,7 @@ import type { RequestContext } from '../request';
 import { numberIn, packRows, textOf, type Row } from './cells';
 import { requestAcis } from './wire';
 
-export const RECENT_DAYS = 400;
+const RECENT_DAYS = 400;
 
 // The cells are checked as they are packed: a schema would take longer than all the rest.
 const replySchema = z.object({

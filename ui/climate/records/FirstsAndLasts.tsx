@@ -1,38 +1,31 @@
 /** When freezes, snow and hot days begin and end: every season as a bar, then the dates. */
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
 import { seasonDatesAxis, yearsAxis } from '../../../core/climate/axes';
-import type { Extreme } from '../../../core/climate/ranks';
 import {
   daysIntoSeason,
+  EDGES,
   SEASON_STARTS,
   seasonDates,
-  type Edge,
   type EdgeDate,
   type SeasonDates,
   type SeasonKind,
 } from '../../../core/climate/seasonDates';
-import { dayText, seasonText } from '../../../core/climate/words/phrases';
 import {
   edgeDateText,
   kindRule,
   seasonDatesText,
-  seasonDayText,
   seasonNouns,
-  tiedText,
+  seasonTitle,
 } from '../../../core/climate/words/records';
-import { RADIUS, SPACE, TOUCH_SIZE } from '../../../theme';
+import { capitalize } from '../../../core/wording';
 import { Card } from '../../Card';
 import { Chart } from '../../chart/Chart';
 import { Bars, Rule } from '../../chart/marks';
 import { PillRow } from '../../PillRow';
 import { Text } from '../../Text';
-import { Touchable } from '../../Touchable';
 import { useClimate, useFigures } from '../context';
-import { useDateOpener } from '../useDateOpener';
+import { DateTable } from './DateTable';
 
-const EDGES = ['first', 'last'] as const;
-const EDGE_NAMES = { first: 'First', last: 'Last' };
 const INKS = { freeze: 'low', hardFreeze: 'low', snow: 'snow', hot: 'high' } as const;
 
 export function FirstsAndLasts() {
@@ -84,19 +77,25 @@ function SeasonBars({ dates }: { dates: SeasonDates }) {
       read={(index) => {
         const season = seasons[index]!;
         return {
-          title: seasonText(season.year, startMonth) + (season.isOver ? '' : ' so far'),
+          title: seasonTitle(season, kind),
           lines: EDGES.map((edge) => ({
-            label: EDGE_NAMES[edge],
+            label: capitalize(edge),
             text: edgeDateText(season[edge], season.isOver),
             y: into(season[edge]),
           })),
         };
       }}
-      legend={[{ label: about, color: ink(INKS[kind]), shape: 'block' }]}
+      legend={[
+        { label: about, color: ink(INKS[kind]), shape: 'block' },
+        ...(dates.hasTypical
+          ? [{ label: 'Typical', color: colors.heading, shape: 'dash' } as const]
+          : []),
+      ]}
     >
-      <Bars spans={spans} color={ink(INKS[kind])} opacity={0.8} isSeamless />
+      <Bars spans={spans} color={ink(INKS[kind])} opacity={0.55} isSeamless />
       {EDGES.map(
         (edge) =>
+          dates.hasTypical &&
           dates[edge].typical !== null && (
             <Rule key={edge} y={dates[edge].typical} color={colors.heading} isDashed />
           ),
@@ -104,70 +103,3 @@ function SeasonBars({ dates }: { dates: SeasonDates }) {
     </Chart>
   );
 }
-
-function DateTable({ dates }: { dates: SeasonDates }) {
-  const { colors } = useClimate();
-  const { kind, seasons, hasTypical } = dates;
-  const current = seasons.at(-1)!;
-  const row = (label: string, cell: (edge: Edge) => ReactNode) => (
-    <View style={[styles.row, { borderColor: colors.divider }]}>
-      <Text variant="caption" style={styles.cell}>
-        {label}
-      </Text>
-      {EDGES.map((edge) => (
-        <View key={edge} style={styles.cell}>
-          {cell(edge)}
-        </View>
-      ))}
-    </View>
-  );
-  const plain = (label: string, textOf: (edge: Edge) => string) =>
-    row(label, (edge) => <Text variant="label">{textOf(edge)}</Text>);
-  const usual = (label: string, part: 'early' | 'typical' | 'late') =>
-    hasTypical && plain(label, (edge) => seasonDayText(dates[edge][part], kind));
-  const extreme = (label: string, part: 'earliest' | 'latest') =>
-    row(label, (edge) => dates[edge][part] && <ExtremeDate extreme={dates[edge][part]} />);
-  return (
-    <View>
-      {row('', (edge) => (
-        <Text variant="section">{EDGE_NAMES[edge]}</Text>
-      ))}
-      {plain(
-        seasonText(current.year, SEASON_STARTS[kind]) + (current.isOver ? '' : ' so far'),
-        (edge) => edgeDateText(current[edge], current.isOver),
-      )}
-      {extreme('Earliest', 'earliest')}
-      {usual('Early, 1 in 10', 'early')}
-      {usual('Typical', 'typical')}
-      {usual('Late, 1 in 10', 'late')}
-      {extreme('Latest', 'latest')}
-    </View>
-  );
-}
-
-function ExtremeDate({ extreme: { when } }: { extreme: Extreme }) {
-  const { open, dialog } = useDateOpener();
-  return (
-    <>
-      <Touchable onPress={() => open(when)} style={styles.link}>
-        <Text variant="label" tone="accent">
-          {dayText(when[0]!, 'MMM D')}
-        </Text>
-        <Text variant="caption">{tiedText(when, (day) => dayText(day, 'YYYY'), 1)}</Text>
-      </Touchable>
-      {dialog}
-    </>
-  );
-}
-
-const styles = StyleSheet.create({
-  row: {
-    minHeight: 36,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.sm,
-    borderTopWidth: 1,
-  },
-  cell: { flex: 1 },
-  link: { minHeight: TOUCH_SIZE + SPACE.xs, justifyContent: 'center', borderRadius: RADIUS.field },
-});

@@ -6,6 +6,7 @@ import { entryLabel, runText, spellLabel, tiedText } from '../../../core/climate
 import { Icon } from '../../Icon';
 import { ListRow } from '../../rows';
 import { Text } from '../../Text';
+import { useIsTextLarge } from '../../textScale';
 import { useClimate } from '../context';
 import { openDay, openYear } from '../links';
 import { useDateOpener } from '../useDateOpener';
@@ -21,6 +22,7 @@ interface RecordRowProps {
 
 function RecordRow({ label, figure, color, when, labelOf, go }: RecordRowProps) {
   const { open, dialog } = useDateOpener(labelOf, go);
+  const isTextLarge = useIsTextLarge();
   const trailing = (
     <>
       <Text variant="strong" color={color}>
@@ -34,7 +36,7 @@ function RecordRow({ label, figure, color, when, labelOf, go }: RecordRowProps) 
       <ListRow
         label={label}
         hint={tiedText(when, labelOf)}
-        trailing={trailing}
+        {...(isTextLarge ? { value: figure } : { trailing })}
         onPress={() => open(when)}
       />
       {dialog}

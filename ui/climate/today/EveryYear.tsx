@@ -25,15 +25,18 @@ import type { LegendItem } from '../../chart/Legend';
 import { Bars, Dots, Rule } from '../../chart/marks';
 import { PillRow } from '../../PillRow';
 import { Text } from '../../Text';
+import { useIsTextLarge } from '../../textScale';
 import { Touchable } from '../../Touchable';
 import { useClimate } from '../context';
 import { useDateOpener } from '../useDateOpener';
 
+const TWO_YEARS_WIDTH = 78;
 const ELEMENT_LABELS = { high: 'Highs', low: 'Lows', precip: 'Rain', snow: 'Snow' };
 
 export function EveryYear({ figures: { today, everyYear } }: { figures: TodayFigures }) {
   const { history, voice, units, colors, text, ink } = useClimate();
   const [element, setElement] = useState<Element>('high');
+  const isTextLarge = useIsTextLarge();
   const years = everyYear[element];
   const standing = isAmount(element) ? null : today[element];
   const expected = standing?.value ?? null;
@@ -66,7 +69,9 @@ export function EveryYear({ figures: { today, everyYear } }: { figures: TodayFig
             key={element}
             summary={sentence}
             x={yearsAxis({ from: history.years.from, to: yearOf(today.high.day) })}
-            y={valueAxis(QUANTITY_OF[element], [...valuesOf(years), expected, base], units)}
+            y={valueAxis(QUANTITY_OF[element], [...valuesOf(years), expected, base], units, {
+              margin: standing ? 0.04 : 0,
+            })}
             stops={years.map(({ when }) => yearOf(when))}
             read={(index) => {
               const { when, value } = years[index]!;
@@ -90,7 +95,7 @@ export function EveryYear({ figures: { today, everyYear } }: { figures: TodayFig
             {expected !== null && <Rule y={expected} color={colors.heading} isDashed />}
             <Dots points={[{ x: yearOf(today.day), y: expected }]} color={colors.heading} />
           </Chart>
-          <View style={styles.fives}>
+          <View style={[styles.fives, !isTextLarge && styles.sideBySide]}>
             <TopFive element={element} end="top" years={ranked} />
             {standing && <TopFive element={element} end="bottom" years={ranked} />}
           </View>
@@ -126,8 +131,9 @@ function TopFive({ element, end, years }: { element: Element; end: End; years: D
 }
 
 const styles = StyleSheet.create({
-  fives: { flexDirection: 'row', gap: SPACE.lg, marginTop: SPACE.xs },
-  five: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
+  fives: { gap: SPACE.lg, marginTop: SPACE.xs },
+  five: { width: '100%', flexShrink: 1 },
   row: {
     minHeight: TOUCH_SIZE,
     paddingVertical: 2,
@@ -139,5 +145,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.field,
   },
   place: { minWidth: SPACE.sm },
-  years: { flexGrow: 1, flexBasis: '30%' },
+  years: { flexGrow: 1, flexBasis: TWO_YEARS_WIDTH },
 });

@@ -3,7 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import type { Day } from '../../../core/climate/calendar';
 import type { Comparison } from '../../../core/climate/periods';
 import type { TodayFigures } from '../../../core/climate/sections/today';
-import { dayText, departureText, gapText, shortRank } from '../../../core/climate/words/phrases';
+import {
+  dayText,
+  departureText,
+  gapText,
+  shortRank,
+  soFar,
+} from '../../../core/climate/words/phrases';
 import { capitalize } from '../../../core/wording';
 import { RADIUS, SPACE } from '../../../theme';
 import { Card } from '../../Card';
@@ -15,13 +21,12 @@ const DOT_SIZE = 10;
 
 export function Lately({ periods, today }: { periods: TodayFigures['lately']; today: Day }) {
   const end = periods.week.span.to;
-  const soFar = (isRunning: boolean) => (isRunning ? ' so far' : '');
   const rows = [
     { label: 'Last 7 days', ...periods.week },
     { label: 'Last 30 days', ...periods.thirty },
     { label: 'Last 90 days', ...periods.ninety },
-    { label: dayText(end, 'MMMM') + soFar(periods.month.isRunning), ...periods.month },
-    { label: dayText(end, 'YYYY') + soFar(periods.year.isRunning), ...periods.year },
+    { label: soFar(dayText(end, 'MMMM'), periods.month.isRunning), ...periods.month },
+    { label: soFar(dayText(end, 'YYYY'), periods.year.isRunning), ...periods.year },
   ];
   return (
     <Card title="Lately" isFlush testID="lately">

@@ -3,6 +3,7 @@ import type { Standing } from '../../../core/climate/dateHistory';
 import type { End } from '../../../core/climate/ranks';
 import type { TodayFigures } from '../../../core/climate/sections/today';
 import {
+  dayText,
   departureText,
   normalWord,
   normalYears,
@@ -13,10 +14,11 @@ import { capitalize } from '../../../core/wording';
 import { Text } from '../../Text';
 import { Tile, Tiles } from '../../tiles';
 import { useClimate } from '../context';
-import { openDay } from '../links';
+import { useDateOpener } from '../useDateOpener';
 
 export function TodayTiles({ figures: { today, tonight } }: { figures: TodayFigures }) {
   const { voice, text, ink } = useClimate();
+  const { open, dialog } = useDateOpener();
 
   function record(standing: Standing, end: End) {
     const { element, [end]: extreme } = standing;
@@ -25,7 +27,7 @@ export function TodayTiles({ figures: { today, tonight } }: { figures: TodayFigu
         testID={`record-${element}`}
         label={`Record ${element}`}
         caption={extreme ? recordYears(extreme) : undefined}
-        onPress={extreme ? () => openDay(extreme.when[0]!) : undefined}
+        onPress={extreme ? () => open(extreme.when) : undefined}
       >
         <Text variant="figure" color={ink(element)}>
           {text(element, extreme?.value)}
@@ -46,10 +48,15 @@ export function TodayTiles({ figures: { today, tonight } }: { figures: TodayFigu
 
   function expected(label: string, standing: Standing | null) {
     if (!standing?.rank || standing.value === null) return null;
-    const { element, value, rank } = standing;
+    const { element, day, value, rank } = standing;
     const lines = [`Would be ${shortRank(element, value, rank)}`];
-    if (standing.normal !== null)
-      lines.unshift(capitalize(departureText(voice, element, value, standing.normal)));
+    if (standing.normal !== null) {
+      const departure = capitalize(departureText(voice, element, value, standing.normal));
+      // Tonight's low belongs to tomorrow, whose normal is not the one in the tile above.
+      lines.unshift(
+        day === today.day ? departure : `${departure} for ${dayText(day, 'MMM\u00A0D')}`,
+      );
+    }
     return (
       <Tile label={label} caption={lines.join('\n')}>
         <Text variant="figure">{text(element, value)}</Text>
@@ -65,6 +72,7 @@ export function TodayTiles({ figures: { today, tonight } }: { figures: TodayFigu
       {normal(today.high)}
       {expected('Tonight', tonight)}
       {expected('Today', today.high)}
+      {dialog}
     </Tiles>
   );
 }

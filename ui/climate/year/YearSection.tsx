@@ -9,7 +9,7 @@ import {
 } from '../../../core/climate/sections/year';
 import type { DegreeDays } from '../../../core/climate/summary';
 import { degreeDaysText, periodHeadline } from '../../../core/climate/words/periods';
-import { seasonText } from '../../../core/climate/words/phrases';
+import { seasonText, soFar } from '../../../core/climate/words/phrases';
 import { formatNumber } from '../../../core/quantities';
 import { capitalize } from '../../../core/wording';
 import { Text } from '../../Text';
@@ -77,8 +77,7 @@ export function YearSection({ year: picked, onPick }: YearSectionProps) {
 
 function DegreeDayTile({ kind, season }: { kind: DegreeDays; season: DegreeDaySeason }) {
   const { units } = useClimate();
-  const name =
-    seasonText(season.year, DEGREE_DAY_STARTS[kind]) + (season.isRunning ? ' so far' : '');
+  const name = soFar(seasonText(season.year, DEGREE_DAY_STARTS[kind]), season.isRunning);
   return (
     <Tile
       label={`${capitalize(kind)} degree\u00A0days`}
