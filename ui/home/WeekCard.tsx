@@ -20,6 +20,7 @@ import { Touchable } from '../Touchable';
 import { Chance } from './Chance';
 
 const BAR_HEIGHT = 8;
+const TRACK = { minWidth: SPACE.xxl, marginLeft: SPACE.sm };
 /** At ordinary text size. They grow with it, so that the bars stay lined up. */
 const COLUMN_WIDTHS = { name: 52, chance: 44, temp: 38 };
 
@@ -50,6 +51,8 @@ function DayRow({ day, today, scale }: { day: ForecastDay; today: IsoDate; scale
   const column = (name: keyof typeof COLUMN_WIDTHS) => ({
     minWidth: COLUMN_WIDTHS[name] * textScale,
   });
+  // With no basis, a phone takes a row that has a growing child to be full width, and wraps it.
+  const rangeBasis = 2 * column('temp').minWidth + TRACK.minWidth + TRACK.marginLeft;
   const extreme = (id: 'low' | 'high') => (
     <Figure
       variant="strong"
@@ -76,7 +79,7 @@ function DayRow({ day, today, scale }: { day: ForecastDay; today: IsoDate; scale
           <Chance percent={day.precipChance} />
         </View>
       </View>
-      <View style={[styles.cells, styles.range]}>
+      <View style={[styles.cells, styles.range, { flexBasis: rangeBasis }]}>
         {extreme('low')}
         <RangeBar day={day} scale={scale} />
         {extreme('high')}
@@ -120,10 +123,9 @@ const styles = StyleSheet.create({
   range: { flexGrow: 1 },
   extreme: { textAlign: 'right' },
   track: {
+    ...TRACK,
     flexGrow: 1,
-    minWidth: SPACE.xxl,
     height: BAR_HEIGHT,
-    marginLeft: SPACE.sm,
     borderRadius: RADIUS.pill,
     flexDirection: 'row',
   },
