@@ -1,6 +1,7 @@
 /** Hours side by side, for the next 24 and for one day's. */
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
 import type { ForecastHour } from '../../core/forecast/hours';
 import { hourName, spokenHour } from '../../core/forecast/labels';
 import type { Clock } from '../../core/forecast/sentence/timeWords';
@@ -29,6 +30,8 @@ export function HourCells({ title, hours, clock }: HourCellsProps) {
         testID="hours"
         horizontal
         tabIndex={0}
+        // On Android, the swipe between places would take any other scroll view's drag from it.
+        renderScrollComponent={ScrollView}
         data={hours}
         keyExtractor={({ start }) => String(start)}
         renderItem={({ item }) => <HourCell hour={item} clock={clock} />}

@@ -11,6 +11,9 @@ import { useFontsSettled } from './useFontsSettled';
 
 void SplashScreen.preventAutoHideAsync();
 
+/** From iOS 26, a swipe anywhere would go back, and take the drag that reads a chart. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function AppShell() {
   const hasFonts = useFontsSettled();
   const { status, retry } = useFirstRead();
@@ -27,7 +30,7 @@ export function AppShell() {
         {status === 'failed' ? (
           <TroubleScreen title="Your places could not be read" retry={retry} />
         ) : (
-          <Stack screenOptions={{ headerShown: false }} />
+          <Stack screenOptions={SCREEN_OPTIONS} />
         )}
         <UnsavedNotice />
         <WidgetRefill />
