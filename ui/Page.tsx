@@ -1,7 +1,7 @@
 /** The scrolling body of a screen, and the frame of one that is pushed over the tabs. */
 import { useNavigation } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { withDeadline } from '../core/sources/request';
 import { useServices } from '../state/services';
@@ -37,7 +37,6 @@ function ScrollBody({ top, bottom, onRefresh, children }: ScrollBodyProps) {
     <ScrollView
       contentContainerStyle={[styles.content, { paddingTop: top, paddingBottom: bottom }]}
       keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
       refreshControl={
         onRefresh && (
           <RefreshControl
@@ -94,8 +93,9 @@ export function useLeavePage() {
 export function PushedPage({ title, subtitle, pinned, bodyKey, ...body }: PushedPageProps) {
   const { top, bottom } = useClearance();
   const leave = useLeavePage();
+  // An Android app that draws edge to edge is not resized for the keyboard, so both need the padding.
   return (
-    <View style={[styles.page, { paddingTop: top }]}>
+    <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: top }]}>
       <View style={styles.header}>
         <RoundButton icon="back" label="Back" onPress={leave} isFloating />
         <View style={styles.page}>
@@ -111,7 +111,7 @@ export function PushedPage({ title, subtitle, pinned, bodyKey, ...body }: Pushed
       </View>
       {pinned}
       <ScrollBody key={bodyKey} top={SPACE.sm} bottom={bottom + SPACE.lg} {...body} />
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 
