@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, TOUCH_SIZE, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
+import { useAnnouncement } from './screenReader';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -14,8 +15,9 @@ export interface NoticeProps {
 export function Notice({ text, icon = 'warning', action }: NoticeProps) {
   const { colors } = useTheme();
   const paint = { backgroundColor: colors.warningFill, borderColor: colors.warningBorder };
+  useAnnouncement(text);
   return (
-    <View role="alert" aria-live="polite" style={[styles.banner, paint]}>
+    <View role="alert" style={[styles.banner, paint]}>
       <View style={styles.message}>
         <Icon name={icon} size={18} tone="warning" weight="bold" />
         <Text variant="label" tone="warning" style={styles.text}>

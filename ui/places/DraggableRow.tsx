@@ -12,6 +12,7 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 import { SPACE, SPRING, TOUCH_SIZE, useTheme } from '../../theme';
 import { Icon } from '../Icon';
+import { sliderProps } from '../screenReader';
 
 /** Shared by the rows of one list. */
 export interface Drag {
@@ -69,17 +70,12 @@ export function DraggableRow({ name, index, count, drag, onMove, children }: Dra
     >
       <GestureDetector gesture={pan}>
         <View
-          accessible
-          role="slider"
+          {...sliderProps(onMove)}
           aria-label={`Position of ${name}`}
           aria-valuemin={1}
           aria-valuemax={count}
           aria-valuenow={index + 1}
           aria-valuetext={`${index + 1} of ${count}`}
-          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-          onAccessibilityAction={({ nativeEvent }) =>
-            onMove(nativeEvent.actionName === 'increment' ? 1 : -1)
-          }
           style={styles.grip}
         >
           <Icon name="grip" weight="bold" />

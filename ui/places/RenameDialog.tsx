@@ -7,12 +7,14 @@ import { useServices } from '../../state/services';
 import { MAX_TEXT_SCALE, RADIUS, SPACE } from '../../theme';
 import { PillButton } from '../buttons';
 import { Card } from '../Card';
+import { useAnnouncement } from '../screenReader';
 import { Text } from '../Text';
 
 export function RenameDialog({ place, onClose }: { place: Place; onClose(): void }) {
   const services = useServices();
   const [name, setName] = useState(place.name);
   const [problem, setProblem] = useState<string | null>(null);
+  useAnnouncement(problem);
 
   function save() {
     const found = nameProblem(name);
