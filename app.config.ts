@@ -130,6 +130,7 @@ const config: ExpoConfig = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.VIBRATE',
     ],
   },
   plugins: [
@@ -154,6 +155,8 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
+    // The app is in English, and a mirrored layout would put the map's labels off their towns.
+    ['expo-localization', { supportsRTL: false }],
     '@maplibre/maplibre-react-native',
     'expo-background-task',
     [

@@ -6,7 +6,7 @@ import type { ComponentType } from 'react';
 import type { LatLon } from './geo';
 import type { MapViewProps } from './map/scene';
 import type { Observable } from './observable';
-import type { Units } from './quantities';
+import type { Look, Units } from './quantities';
 import type { MapShot, WidgetSurface } from './widgets/types';
 
 export interface HttpOptions {
@@ -83,6 +83,8 @@ export interface Device {
   openLink(url: string): void;
   openSystemSettings(): void;
   haptic(kind: 'selection' | 'impact'): void;
+  /** Gives the app's look to what the system draws: keyboards, menus and the ground behind screens. */
+  matchLook(appearance: Look | 'system', pageColor: string): void;
 }
 
 export interface WidgetHost {

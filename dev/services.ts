@@ -46,6 +46,7 @@ export function previewServices(): Services {
       openLink: (url) => void open(url, '_blank', 'noopener'),
       openSystemSettings: () => changeOptions({ isLocationGranted: true }),
       haptic() {},
+      matchLook() {},
     },
     mapboxToken: (isLive && process.env.EXPO_PUBLIC_MAPBOX_TOKEN) || null,
     locator: sampleLocator(() => options.get().isLocationGranted),

@@ -109,6 +109,7 @@ export function testServices(overrides: Partial<Services> = {}) {
       openLink() {},
       openSystemSettings() {},
       haptic() {},
+      matchLook() {},
     },
     locator: {
       permission: async () => 'askable',

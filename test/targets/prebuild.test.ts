@@ -77,7 +77,7 @@ test('Android has four widget providers, each with a setup screen and a 30-minut
   }
 });
 
-test('Android asks for foreground location, the network and haptics, and nothing else', () => {
+test('Android asks for foreground location and the network, and nothing else', () => {
   const asked = readAndroid('AndroidManifest.xml').manifest['uses-permission'].filter(
     ({ node }) => node !== 'remove',
   );
@@ -85,8 +85,12 @@ test('Android asks for foreground location, the network and haptics, and nothing
     'ACCESS_COARSE_LOCATION',
     'ACCESS_FINE_LOCATION',
     'INTERNET',
-    'VIBRATE',
   ]);
+});
+
+test('neither project mirrors the layout on a phone set to a right-to-left language', () => {
+  expect(readAndroid('AndroidManifest.xml').manifest.application.supportsRtl).toBe('false');
+  expect(readPlist('Plainair/Info.plist')).toContain('supportsRTL</key><false/>');
 });
 
 test('iOS asks for location in use, in our own words, and for nothing else', () => {

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useFirstRead } from '../../state/userData';
 import { WidgetRefill } from '../../state/widgets';
-import { LookProvider } from './LookProvider';
+import { LookProvider, SystemLook } from './LookProvider';
 import { TroubleScreen } from './TroubleScreen';
 import { UnsavedNotice } from './UnsavedNotice';
 import { useFontsSettled } from './useFontsSettled';
@@ -32,6 +32,7 @@ export function AppShell() {
         ) : (
           <Stack screenOptions={SCREEN_OPTIONS} />
         )}
+        <SystemLook />
         <UnsavedNotice />
         <WidgetRefill />
       </LookProvider>

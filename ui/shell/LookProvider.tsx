@@ -1,11 +1,12 @@
 /** Hands the chosen look to our own components, Paper's controls, the router and the system bars. */
 import { DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
+import { useServices } from '../../state/services';
 import { useSettings } from '../../state/userData';
-import { LOOKS, ThemeContext, type Theme } from '../../theme';
+import { LOOKS, ThemeContext, useTheme, type Theme } from '../../theme';
 import { paperTheme } from '../../theme/paperTheme';
 
 function themesOf(look: Theme['look']) {
@@ -33,4 +34,13 @@ export function LookProvider({ children }: { children: ReactNode }) {
       </PaperProvider>
     </ThemeContext>
   );
+}
+
+/** Apart from the provider, since Android restarts a widget's setup screen when its look is set. */
+export function SystemLook(): null {
+  const { device } = useServices();
+  const { appearance } = useSettings();
+  const { page } = useTheme().colors;
+  useEffect(() => device.matchLook(appearance, page), [device, appearance, page]);
+  return null;
 }
