@@ -6,8 +6,8 @@ import { inTurn } from './storage/inTurn';
 
 export type SlicedWork<T> = Generator<void, T, void>;
 
-/** With steps under 30 ms, a slice stays under 50 ms. */
-const SLICE_MS = 16;
+/** Less than a frame: Android runs timers only as one starts, so a longer slice idles through the next. */
+const SLICE_MS = 12;
 
 /** Resolves after the wait, or rejects as soon as the signal aborts. */
 export function pause(ms: number, signal?: AbortSignal): Promise<void> {
