@@ -21,6 +21,18 @@ const zones = Object.entries(MAY_IMPORT).map(([part, allowed]) => ({
   message: `${part} may import ${allowed.join(', ') || 'only itself'}.`,
 }));
 
+/** The preview and the tests have all of these. Phones lack them, or differ in them. */
+const NOT_ON_PHONES = {
+  globals: `Buffer crypto document FinalizationRegistry indexedDB Intl Iterator localStorage navigator
+    SharedArrayBuffer WebAssembly window Worker`,
+  methods: `fromAsync groupBy localeCompare toLocaleDateString toLocaleString toLocaleTimeString
+    toSorted withResolvers`,
+};
+const notOnPhones = (kind, key) =>
+  NOT_ON_PHONES[kind]
+    .split(/\s+/)
+    .map((name) => ({ [key]: name, message: 'It cannot be relied on in Hermes.' }));
+
 module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'dev/public/', 'ios/', 'android/', 'test-results/']),
   expo,
@@ -67,10 +79,12 @@ module.exports = defineConfig([
         'error',
         { name: 'fetch', message: 'Reach the outside through Services.' },
         { name: '__DEV__', message: 'Only the dev entry hands stand-ins in.' },
+        ...notOnPhones('globals', 'name'),
       ],
       'no-restricted-properties': [
         'error',
         { object: 'Date', property: 'now', message: 'Use the clock in Services.' },
+        ...notOnPhones('methods', 'property'),
       ],
     },
   },
