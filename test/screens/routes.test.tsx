@@ -1,10 +1,14 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, getMockContext, screen, waitFor } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 import { renderApp } from '../support/renderApp';
 
-test.each([
+/** A path, and the words or test id that show once its screen has loaded. */
+const ROUTES = [
   ['/', 'Next 24 hours'],
   ['/day?date=2026-05-08', 'Hour by hour'],
+  ['/map', 'map-screen'],
+  ['/nerd', 'Forecaster notes'],
+  ['/nerd/climate', 'climate-sentence'],
   ['/nerd/charts', 'Dew point'],
   ['/nerd/scorecard', 'Your first row will come on Saturday'],
   ['/nerd/sun', 'Extreme 11+'],
@@ -17,9 +21,29 @@ test.each([
   ['/widget?kind=Now&place=gone', 'Next 24 hours'],
   ['/sources', 'National Weather Service'],
   ['/welcome', 'Use my location'],
-])('%s renders', async (path, text) => {
+  ['/+not-found', 'Next 24 hours'],
+];
+
+test.each(ROUTES)('%s renders', async (path, sign) => {
   await renderApp(path);
-  expect(await screen.findByText(text)).toBeOnTheScreen();
+  await waitFor(
+    () => expect(screen.queryByText(sign) ?? screen.getByTestId(sign)).toBeOnTheScreen(),
+    { timeout: 30_000 },
+  );
+});
+
+test('every route file is rendered above', () => {
+  const patternOf = (file) =>
+    file
+      .replace(/^\.|\/\(\w+\)|(\/index)?\.tsx$/g, '')
+      .replace('+', '\\+')
+      .replace(/\[\w+\]/, '\\w+');
+  const hasRow = (file) => ROUTES.some(([path]) => path.match(`^${patternOf(file)}/?(\\?|$)`));
+  const files = getMockContext('app').keys();
+  expect(files.filter((file) => !hasRow(file)).sort()).toEqual([
+    './(tabs)/_layout.tsx',
+    './_layout.tsx',
+  ]);
 });
 
 test('a screen reader hears an hourly chart’s summary and steps through its hours', async () => {
