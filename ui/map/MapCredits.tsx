@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
   },
   credits: { alignItems: 'center', pointerEvents: 'box-none' },
   // The links' targets are taller than their text, and the logo takes up that slack.
-  logo: { width: 88, height: 23, marginBottom: -SPACE.xl },
+  logo: { width: 88, height: 23, alignSelf: 'flex-start', marginBottom: -SPACE.xl },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   link: {
     minHeight: TOUCH_SIZE,
