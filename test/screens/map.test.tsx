@@ -132,6 +132,23 @@ test('a low-memory phone keeps the coarse model', async () => {
   expect(screen.getAllByTestId(/^layer-rain-coarse/)).toHaveLength(1);
 });
 
+test.each([
+  ['moves', false],
+  ['is still under Reduce Motion', true],
+])('the wind %s', async (_, isReduced) => {
+  const reanimated = jest.requireMock('react-native-reanimated');
+  const setting = jest.spyOn(reanimated, 'useReducedMotion').mockReturnValue(isReduced);
+  const MapView = jest.fn(FlatMap);
+  await openMap({ layers: ['wind'], MapView });
+  await loadEveryFrame();
+  await shows('wind');
+  const drawn = () => JSON.stringify(MapView.mock.lastCall[0].scene.layers);
+  const before = drawn();
+  await pass(300);
+  expect(drawn() === before).toBe(isReduced);
+  setting.mockRestore();
+});
+
 test('while the tab is hidden, nothing is fetched, played or animated', async () => {
   const MapView = jest.fn(FlatMap);
   const { urls, clock } = await openMap({ layers: ['radar', 'wind'], MapView });
