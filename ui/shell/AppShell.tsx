@@ -9,8 +9,6 @@ import { TroubleScreen } from './TroubleScreen';
 import { UnsavedNotice } from './UnsavedNotice';
 import { useFontsSettled } from './useFontsSettled';
 
-void SplashScreen.preventAutoHideAsync();
-
 /** From iOS 26, a swipe anywhere would go back, and take the drag that reads a chart. */
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
