@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 import {
   Text as NativeText,
+  PixelRatio,
   Platform,
   StyleSheet,
   type TextProps as NativeTextProps,
@@ -27,16 +28,27 @@ export interface TextProps extends NativeTextProps {
 
 const IsInText = createContext(false);
 
+/**
+ * Android gives a line the height of its last part, so a small unit would clip its figure. It also
+ * lets a line's height grow past the limit that holds the letters.
+ */
+function androidLineHeight(variant: Variant, maxScale: number, isInText: boolean) {
+  const excess = Math.max(1, PixelRatio.getFontScale() / maxScale);
+  return { lineHeight: isInText ? undefined : TYPE[variant].lineHeight / excess };
+}
+
 /** All text in the app, in one of the theme's styles. */
 export function Text(props: TextProps) {
   const { variant = 'body', tone, color, centered, style, children, ...rest } = props;
   const { colors } = useTheme();
-  const inText = use(IsInText) && styles.inText;
+  const isInText = use(IsInText);
   const ink = color ?? colors[tone ?? DEFAULT_TONES[variant] ?? 'heading'];
+  const maxScale = props.maxFontSizeMultiplier ?? MAX_TEXT_SCALE;
+  const line = Platform.OS === 'android' && androidLineHeight(variant, maxScale, isInText);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
-      style={[styles[variant], inText, centered && styles.centered, { color: ink }, style]}
+      maxFontSizeMultiplier={maxScale}
+      style={[styles[variant], line, centered && styles.centered, { color: ink }, style]}
       {...rest}
     >
       <IsInText value>{children}</IsInText>
@@ -48,7 +60,5 @@ const styles = StyleSheet.create({
   ...TYPE,
   figure: { ...TYPE.figure, fontVariant: ['tabular-nums'] },
   strong: { ...TYPE.strong, fontVariant: ['tabular-nums'] },
-  // Android gives a line the height of its last part, so a small unit would clip its figure.
-  inText: Platform.OS === 'android' ? { lineHeight: undefined } : {},
   centered: { textAlign: 'center' },
 });

@@ -10,6 +10,7 @@ import {
   DeviceEventEmitter,
   Linking,
   NativeModules,
+  PixelRatio,
   Platform,
   StyleSheet,
 } from 'react-native';
@@ -106,11 +107,14 @@ describe('on a phone', () => {
     expect(screen.queryByText(/^Offline/)).toBeNull();
   });
 
-  test('on Android, a unit does not set the height of its figure’s line', async () => {
+  test('on Android, a unit takes its figure’s line height, and a tab’s grows only as its letters do', async () => {
+    jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(2);
     await launch();
     const [unit] = await screen.findAllByText('mph', {}, PATIENT);
-    const { lineHeight } = StyleSheet.flatten(unit.props.style);
-    expect(lineHeight === undefined).toBe(Platform.OS === 'android');
+    const heights = [unit, screen.getByText('Home')].map(
+      ({ props }) => StyleSheet.flatten(props.style).lineHeight,
+    );
+    expect(heights).toEqual(Platform.OS === 'android' ? [undefined, 9] : [15, 15]);
   });
 
   test('a widget’s link opens its screen from a cold start, with Home behind it', async () => {
