@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
-import { Suspense, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Place } from '../core/places/place';
 import { useActivePlace } from '../state/userData';
 import { TabPage } from './Page';
 import { MessageCard } from './statusCards';
 
-/** Makes a route of a screen that needs a place. The screen's code may load on first use. */
+/** Makes a route of a screen that needs a place. */
 export function withActivePlace(Screen: ComponentType<{ place: Place }>) {
   return function PlaceRoute() {
     const place = useActivePlace();
-    return <Suspense>{place ? <Screen place={place} /> : <NoPlace />}</Suspense>;
+    return place ? <Screen place={place} /> : <NoPlace />;
   };
 }
 

@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { loadedOnUse } from '../../ui/loadedOnUse';
 import { withActivePlace } from '../../ui/withActivePlace';
 
-export default withActivePlace(lazy(() => import('../../ui/hourlyCharts/ChartsScreen')));
+export default withActivePlace(loadedOnUse(() => import('../../ui/hourlyCharts/ChartsScreen')));
