@@ -5,6 +5,7 @@ import { namedSteps, shareOfTrack, stepAtShare, stepLength } from '../../core/ma
 import type { MapWeather } from '../../state/mapWeather';
 import { useServices } from '../../state/services';
 import { RADIUS, SHADOW, TOUCH_SIZE, useTheme } from '../../theme';
+import { sliderProps } from '../screenReader';
 import { SmallLabel, smallLineHeight } from './SmallLabel';
 
 const THUMB_SIZE = 22;
@@ -14,7 +15,6 @@ const LABEL_WIDTH = 64;
 const OPACITY = { past: 1, nowcast: 0.6, forecast: 0.35 };
 
 const KEY_STEPS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
-const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export function TimeTrack({ weather, spoken }: { weather: MapWeather; spoken: string }) {
   const { steps, index, setIndex, stepBy } = weather;
@@ -38,17 +38,12 @@ export function TimeTrack({ weather, spoken }: { weather: MapWeather; spoken: st
 
   return (
     <View
-      accessible
-      role="slider"
+      {...sliderProps(stepBy)}
       aria-label="Time"
       aria-valuemin={0}
       aria-valuemax={steps.length - 1}
       aria-valuenow={index}
       aria-valuetext={spoken}
-      accessibilityActions={ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) =>
-        stepBy(nativeEvent.actionName === 'increment' ? 1 : -1)
-      }
       focusable
       onKeyDown={({ nativeEvent: { key } }) => key in KEY_STEPS && stepBy(KEY_STEPS[key]!)}
       onStartShouldSetResponder={() => true}
