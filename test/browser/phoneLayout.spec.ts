@@ -15,7 +15,8 @@ test.use({ viewport: { width: 375, height: 667 } });
 
 async function open(page, path) {
   const settings = { detailLevel: 'nerd', mapLayers: ['temp'] };
-  await openApp(page, { path, places: [SPRINGFIELD, DENVER], settings });
+  const options = { isLocationGranted: false };
+  await openApp(page, { path, places: [SPRINGFIELD, DENVER], settings, options });
   await page.addScriptTag({ content: yoga.text, type: 'module' });
   await page.waitForFunction('window.yogaFaults');
 }
@@ -37,6 +38,8 @@ test('Home, a day, Places and Settings are laid out on a phone as here', async (
   await expectSameOnPhone(shown(page, 'Hour by hour'));
   await press(page, 'Back');
   await press(page, 'Places');
+  await press(page, 'Use my location');
+  await expectSameOnPhone(page.getByRole('alert'));
   await press(page, 'Rename');
   await expectSameOnPhone(shown(page, 'Rename place'));
   await press(page, 'Cancel');
