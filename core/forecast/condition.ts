@@ -34,6 +34,7 @@ export type Sky =
   | 'wintryMix';
 
 const THUNDER = /thunder|t-storm/;
+const NOT_FALLING_HERE = /(blowing|drifting) snow|((rain|snow) showers|\S+) in vicinity/g;
 
 const CLOUD_COVERS: [RegExp, Sky][] = [
   [/mostly cloudy|partly sunny|increasing clouds/, 'mostlyCloudy'],
@@ -50,10 +51,12 @@ function precipIn(words: string): Precip | null {
   return isRain || /showers|hail/.test(words) || THUNDER.test(words) ? 'rain' : null;
 }
 
+/** In "Heavy Snow And Patchy Fog", only the fog is patchy. */
 function chanceIn(words: string): number {
-  if (!precipIn(words)) return 0;
-  if (/slight chance|isolated/.test(words)) return ODDS.slight;
-  return /chance|scattered|patchy|areas of/.test(words) ? ODDS.chance : ODDS.likely;
+  const falling = words.split(' and ').find(precipIn);
+  if (!falling) return 0;
+  if (/slight chance|isolated/.test(falling)) return ODDS.slight;
+  return /chance|scattered|patchy|areas of/.test(falling) ? ODDS.chance : ODDS.likely;
 }
 
 function murkIn(words: string): Condition['murk'] {
@@ -63,8 +66,7 @@ function murkIn(words: string): Condition['murk'] {
 }
 
 export function readCondition(text: string): Condition {
-  // Neither snow on the wind nor a shower in the distance is falling here.
-  const words = text.toLowerCase().replace(/(blowing|drifting) snow|\S+ in vicinity/g, '');
+  const words = text.toLowerCase().replace(NOT_FALLING_HERE, '');
   const parts = words.split(' then ');
   const impliedChance = max(parts, chanceIn) ?? 0;
   const likeliest = parts.filter((part) => chanceIn(part) === impliedChance).join(' ');

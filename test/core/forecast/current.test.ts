@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { readCondition, skyOf } from '../../../core/forecast/condition';
+import { ODDS, readCondition, skyOf } from '../../../core/forecast/condition';
 import { currentConditions } from '../../../core/forecast/current';
 import { feelsLike } from '../../../core/forecast/feelsLike';
 import { MINUTE_MS } from '../../../core/time';
@@ -43,6 +43,8 @@ describe('current conditions', () => {
 test.each([
   [90, 70, 0, 106],
   [100, 40, 0, 109],
+  [95, 5, 0, 88],
+  [80, 100, 0, 89],
   [0, null, 15, -19],
   [30, null, 10, 21],
   [65, 90, 20, 65],
@@ -58,7 +60,9 @@ describe('the service’s wording', () => {
     ['Blowing Dust', null, 'haze'],
     ['Blowing Snow', null, 'snow'],
     ['Thunderstorms in Vicinity', null, null],
+    ['Snow Showers in Vicinity', null, 'snow'],
     ['Chance Rain Showers', 'rain', 'showers'],
+    ['Heavy Rain And Areas Of Fog', 'rain', 'rain'],
     ['Snow Showers', 'snow', 'snow'],
     ['Light Freezing Drizzle', 'freezing rain', 'wintryMix'],
     ['Snow Grains', 'snow', 'snow'],
@@ -68,6 +72,16 @@ describe('the service’s wording', () => {
     ['Scattered T-storms', 'rain', 'thunder'],
   ])('"%s" names %s and is drawn as %s', (text, precip, sky) => {
     expect([readCondition(text).precip, skyOf(text)]).toEqual([precip, sky]);
+  });
+
+  test.each([
+    ['Heavy Snow And Patchy Blowing Snow', ODDS.likely],
+    ['Chance Light Snow And Patchy Blowing Snow', ODDS.chance],
+    ['Patchy Fog And Light Rain', ODDS.likely],
+    ['Patchy Drizzle', ODDS.chance],
+    ['Slight Chance Rain And Snow', ODDS.slight],
+  ])('"%s" implies a chance of %i in 100', (text, chance) => {
+    expect(readCondition(text).impliedChance).toBe(chance);
   });
 
   test('implies a chance exactly when it names something that falls', () => {
