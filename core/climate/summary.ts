@@ -1,5 +1,5 @@
 /** Means and totals over a span of days, each with whether enough of its days were reported. */
-import { lengthOf, type Span } from './calendar';
+import { JANUARY, lengthOf, MONTHS, monthSpan, yearSpan, type Span } from './calendar';
 import {
   codesIn,
   decode,
@@ -75,6 +75,18 @@ export const judged = ({ value, missing }: Tally, mayMiss: number): Summary => (
 /** For a span to date. Whole months and years have stricter rules of their own. */
 export const summarize = (record: DailyRecord, measure: Measure, span: Span) =>
   judged(tally(record, measure, span), lengthOf(span) * MAY_MISS_SHARE[kindOf(measure)]);
+
+/** A year's total is complete only if each of its months is. */
+export function yearTotal(
+  totalOver: (span: Span) => Tally,
+  year: number,
+  startMonth = JANUARY,
+): Summary {
+  const { value, missing } = totalOver(yearSpan(year, startMonth));
+  const isFilled = (month: number) =>
+    totalOver(monthSpan(year, startMonth + month)).missing <= MAY_MISS_IN_MONTH.total;
+  return { value, missing, isComplete: missing === 0 || MONTHS.every(isFilled) };
+}
 
 /** Each day's mean is rounded first, as the weather service does it. */
 export function degreeDays(record: DailyRecord, kind: DegreeDays, span: Span): Summary {

@@ -1,13 +1,12 @@
 /** The figures of the Trends section: yearly means and counts of days, each with its trend. */
 import { mean } from 'd3-array';
 import type { SlicedWork } from '../../slices';
-import { allIn, MONTHS, monthSpan, upTo, yearOf, yearSpan, type Span } from '../calendar';
+import { allIn, upTo, yearOf, type Span } from '../calendar';
 import { countDays } from '../dayKinds';
 import type { History } from '../history';
 import { yearIn } from '../months';
 import { valuesOf, type Dated } from '../ranks';
-import type { DailyRecord } from '../record';
-import { MAY_MISS_IN_MONTH, type Summary } from '../summary';
+import { yearTotal, type Summary } from '../summary';
 import { trendOf, type Trend } from '../trend';
 
 export const COUNTED_KINDS = ['hot', 'freeze', 'wet'] as const;
@@ -24,14 +23,6 @@ export interface YearlySeries {
 }
 
 export type TrendFigures = Record<CountedKind | 'mean', YearlySeries>;
-
-/** A count is a total, so each month may miss one day. */
-function countInYear(record: DailyRecord, kind: CountedKind, year: number): Summary {
-  const { value, missing } = countDays(record, kind, yearSpan(year));
-  const isFilled = (month: number) =>
-    countDays(record, kind, monthSpan(year, month)).missing <= MAY_MISS_IN_MONTH.total;
-  return { value, missing, isComplete: missing === 0 || MONTHS.every(isFilled) };
-}
 
 function* seriesOf(history: History, inYear: (year: number) => Summary): SlicedWork<YearlySeries> {
   const span = upTo(yearOf(history.lastDay + 1) - 1, history.years);
@@ -54,7 +45,7 @@ function* seriesOf(history: History, inYear: (year: number) => Summary): SlicedW
 
 export function* trendFigures(history: History): SlicedWork<TrendFigures> {
   const counts = (kind: CountedKind) =>
-    seriesOf(history, (year) => countInYear(history.record, kind, year));
+    seriesOf(history, (year) => yearTotal((span) => countDays(history.record, kind, span), year));
   return {
     mean: yield* seriesOf(history, (year) => yearIn(history.table, 'mean', year)),
     hot: yield* counts('hot'),

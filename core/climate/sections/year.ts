@@ -22,7 +22,7 @@ import type { History } from '../history';
 import { MIN_BASELINE_YEARS, normalOver } from '../normals';
 import { yearPeriod, type Period } from '../periods';
 import { byElement, MISSING, TRACE, valueOn, type Element, type Temperature } from '../record';
-import { degreeDays, tally, type DegreeDays, type Summary } from '../summary';
+import { degreeDays, tally, yearTotal, type DegreeDays, type Summary } from '../summary';
 
 export interface DayExtreme {
   value: number | null;
@@ -136,16 +136,17 @@ function degreeDaySeason(
   year: number,
 ): DegreeDaySeason {
   const startMonth = DEGREE_DAY_STARTS[kind];
-  const whole = yearSpan(year, startMonth);
-  const span = upTo(lastDay, whole);
+  const isRunning = lastDay < yearSpan(year, startMonth).to;
+  function inSeason(other: number): Summary {
+    if (!isRunning) return yearTotal((span) => degreeDays(record, kind, span), other, startMonth);
+    const to = sameDateIn(other + yearOf(lastDay) - year, lastDay);
+    return degreeDays(record, kind, { from: firstOf(other, startMonth), to });
+  }
   const others = (baseline ? allIn(baseline) : [])
-    .map((other) => {
-      const to = sameDateIn(other + yearOf(span.to) - year, span.to);
-      return degreeDays(record, kind, { from: firstOf(other, startMonth), to });
-    })
+    .map(inSeason)
     .filter(({ isComplete }) => isComplete);
   const average = others.length >= MIN_BASELINE_YEARS ? mean(others, ({ value }) => value)! : null;
-  return { ...degreeDays(record, kind, span), year, isRunning: span.to < whole.to, average };
+  return { ...inSeason(year), year, isRunning, average };
 }
 
 const typicalMonths = ({ normals }: History): TypicalMonth[] =>

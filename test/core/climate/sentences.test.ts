@@ -150,6 +150,16 @@ describe('Year and Records', () => {
     ]);
   });
 
+  test('a season of degree days needs all its months, and a running one may miss 2% of its days', () => {
+    const history = since2000((date) => /^202[46]-01-1[0-4]/.test(date) && { high: 'M' });
+    const heating = (year) => finish(yearFigures(history, year)).heating;
+    expect([2023, 2024, 2025].map(heating)).toMatchObject([
+      { missing: 5, isRunning: false, isComplete: false },
+      { missing: 0, isRunning: false, isComplete: true },
+      { missing: 5, isRunning: true, isComplete: true },
+    ]);
+  });
+
   test('a month with days still to come holds no record', () => {
     const { allTime } = finish(recordFigures(madeUpHistory('2025-01-01', '2026-01-30', warming)));
     expect(entryIn(allTime.months, 'mean', 'top').value).toBe(65);
