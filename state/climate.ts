@@ -52,7 +52,7 @@ export function useStations(place: Place) {
   const services = useServices();
   const list = useResource(stationsResource(place));
   const elevation = useResource(forecastResource(place)).entry?.body.elevation ?? null;
-  const listed = list.entry?.body;
+  const listed = list.entry?.body.stations;
   const nearby = useMemo(
     () => (listed ? stationsAround(listed, place, elevation) : []),
     [listed, place, elevation],

@@ -16,7 +16,7 @@ import type { RecentDays } from './history';
 import type { PublishedNormals } from './normals';
 import { MISSING } from './record';
 import { decodeRecord, encodeRecord, type StoredRecord } from './recordFile';
-import { isUsable, stationsAround, type Station, type StationList } from './stations';
+import { isUsable, stationsAround, type Station } from './stations';
 
 const DAY_MIN = 24 * 60;
 const LIST_TTL_MIN = 30 * DAY_MIN;
@@ -37,12 +37,12 @@ const neighborsResource = (center: LatLon, zone: string): Resource<Neighbor[]> =
   key: `climateNeighbors/${pointKey(center)}`,
   ttlMin: LIST_TTL_MIN,
   async load(context) {
-    const listedOn = localDate(context.services.now(), zone);
+    const today = localDate(context.services.now(), zone);
     let stations: Neighbor[] = [];
     for (const reach of BOX_REACHES_DEGREES) {
-      const found = await fetchNeighbors(context, boxAround(center, reach), listedOn);
+      const found = await fetchNeighbors(context, boxAround(center, reach), today);
       if (found.length > 0) stations = found;
-      if (stationsAround({ stations, listedOn }, center, null).some(isUsable)) break;
+      if (stationsAround(stations, center, null).some(isUsable)) break;
     }
     // An empty list can be a passing fault, so it must not replace a good one.
     if (stations.length === 0) throw new NoStationError();
@@ -56,21 +56,27 @@ const threadsResource = (center: LatLon, zone: string, hosts: Neighbor[]): Resou
   load: (context) => fetchThreads(context, hosts, localDate(context.services.now(), zone)),
 });
 
-export function stationsResource(place: Place): Resource<StationList & { isPartial: boolean }> {
+interface StationList {
+  stations: Station[];
+  /** Some are missing, so they are soon asked for again. */
+  isPartial: boolean;
+}
+
+export function stationsResource(place: Place): Resource<StationList> {
   const center = { lat: Number(place.lat.toFixed(1)), lon: Number(place.lon.toFixed(1)) };
   const zone = place.timeZone;
   return {
     key: `climateStations/${pointKey(center)}`,
     ttlMin: ({ isPartial }) => (isPartial ? TRY_AGAIN_MIN : DAY_MIN),
-    async load({ cache, services }) {
+    async load({ cache }) {
       try {
-        const { body, fetchedAt } = await cache.get(neighborsResource(center, zone));
+        const { body } = await cache.get(neighborsResource(center, zone));
         const threads = await cache.get(threadsResource(center, zone, body)).catch(() => null);
         const stations = [...(threads?.body ?? []), ...body];
-        return { stations, listedOn: localDate(fetchedAt, zone), isPartial: !threads };
+        return { stations, isPartial: !threads };
       } catch (error) {
         if (!(error instanceof NoStationError)) throw error;
-        return { stations: [], listedOn: localDate(services.now(), zone), isPartial: true };
+        return { stations: [], isPartial: true };
       }
     },
   };

@@ -13,12 +13,8 @@ export interface Station extends LatLon {
   isThread: boolean;
   firstDate: IsoDate | null;
   lastDate: IsoDate;
-}
-
-export interface StationList {
-  stations: Station[];
-  /** The list is kept for weeks, so a station's last report is judged against this date. */
-  listedOn: IsoDate;
+  /** From its last report to the day it was listed, since a list is kept for weeks. */
+  silentDays: number;
 }
 
 export interface NearbyStation extends Station {
@@ -28,7 +24,6 @@ export interface NearbyStation extends Station {
   /** Near enough, across and up, to share the place's weather. */
   isAlike: boolean;
   isLong: boolean;
-  silentDays: number;
 }
 
 export const LONG_RECORD_YEARS = 30;
@@ -39,7 +34,7 @@ const OFFERED = { threads: 6, long: 10, any: 5 };
 
 /** Nearest first. */
 export function stationsAround(
-  { stations, listedOn }: StationList,
+  stations: Station[],
   place: LatLon,
   elevation: number | null,
 ): NearbyStation[] {
@@ -54,7 +49,6 @@ export function stationsAround(
       rise,
       isAlike: miles <= ALIKE_WITHIN.miles && Math.abs(rise ?? 0) <= ALIKE_WITHIN.feet,
       isLong: daysBetween(firstDate ?? lastDate, lastDate) >= LONG_RECORD_YEARS * 365,
-      silentDays: daysBetween(lastDate, listedOn),
     };
   });
   return sort(nearby, ({ miles }) => miles);

@@ -169,7 +169,7 @@ export const PROBES: Record<SourceId, Probe> = {
   climate: probe({
     async read(services, place) {
       const list = await body(services, climateStationsResource(place));
-      const id = bestStation(stationsAround(list, place, null))?.id;
+      const id = bestStation(stationsAround(list.stations, place, null))?.id;
       if (!id) throw new Error('No station is listed');
       const recent = await body(services, recentDaysResource(id, place.timeZone));
       const normals = await body(services, normalsResource(id));

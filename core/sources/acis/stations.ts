@@ -3,7 +3,7 @@ import { greatest } from 'd3-array';
 import * as z from 'zod/mini';
 import type { Station } from '../../climate/stations';
 import { compassDegrees } from '../../geo';
-import type { IsoDate } from '../../time';
+import { daysBetween, type IsoDate } from '../../time';
 import { capitalize } from '../../wording';
 import type { RequestContext } from '../request';
 import { requestAcis } from './wire';
@@ -50,9 +50,11 @@ const fetchMeta = (context: RequestContext, body: object) =>
 function datesOf({ valid_daterange }: Meta, today: IsoDate) {
   const [first, last] = valid_daterange?.[0] ?? [];
   if (!first || !last || first > last) return null;
+  const lastDate = last > today ? today : last;
   return {
     firstDate: first.startsWith('0001') ? null : first,
-    lastDate: last > today ? today : last,
+    lastDate,
+    silentDays: daysBetween(lastDate, today),
   };
 }
 

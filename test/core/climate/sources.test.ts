@@ -39,7 +39,7 @@ function setUp(answer) {
   const cache = cacheOf(services);
   const load = (resource) => resource.load({ services, cache });
   const nearby = async (place = SPRINGFIELD, feet = 600) =>
-    stationsAround(await load(stationsResource(place)), place, feet);
+    stationsAround((await load(stationsResource(place))).stations, place, feet);
   return { acis, services, cache, load, nearby };
 }
 
@@ -149,6 +149,16 @@ describe('choosing a station', () => {
     await nearby();
     Object.assign(acis, { now: NOW + 70 * DAY_MS, answer: acisServing([]) });
     expect(bestStation(await nearby())).toMatchObject({ name: 'City Area', silentDays: 1 });
+  });
+
+  test('a thread keeps its place when only the list of plain stations could be renewed', async () => {
+    const { acis, nearby } = setUp(airport());
+    await nearby();
+    const renewed = acisServing(airport({ to: '2026-06-06' }));
+    acis.now = NOW + 31 * DAY_MS;
+    acis.answer = (url, options) =>
+      options.body.includes('thr') ? reply({ error: 'bad args' }) : renewed(url, options);
+    expect(bestStation(await nearby()).name).toBe('City Area');
   });
 
   test.skipIf(!hasSamples)(
