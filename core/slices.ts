@@ -2,26 +2,13 @@
  * Long work that does not block a touch. The work is a generator that yields wherever it can pause,
  * and the runner hands the thread back once a slice is spent.
  */
-import { inTurn } from './storage/inTurn';
+import { inTurn } from './inTurn';
+import { pause } from './waiting';
 
 export type SlicedWork<T> = Generator<void, T, void>;
 
 /** Less than a frame: Android runs timers only as one starts, so a longer slice idles through the next. */
 const SLICE_MS = 12;
-
-/** Resolves after the wait, or rejects as soon as the signal aborts. */
-export function pause(ms: number, signal?: AbortSignal): Promise<void> {
-  return new Promise((resolve, reject) => {
-    const settle = () => {
-      clearTimeout(timer);
-      signal?.removeEventListener('abort', settle);
-      if (signal?.aborted) reject(new Error('Canceled'));
-      else resolve();
-    };
-    const timer = setTimeout(settle, signal?.aborted ? 0 : ms);
-    signal?.addEventListener('abort', settle);
-  });
-}
 
 export async function runSliced<T>(work: SlicedWork<T>, signal?: AbortSignal): Promise<T> {
   for (;;) {

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useDeferredValue, useMemo } from 'react';
 import { geocode, joinResults, searchProblem } from '../core/places/search';
 import { buildTownIndex, findTowns } from '../core/places/townSearch';
-import { pause } from '../core/slices';
+import { pause } from '../core/waiting';
 import { useServices } from './services';
 
 /** The geocoder is rate limited, so it waits for a break in the typing. */

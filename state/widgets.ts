@@ -1,8 +1,8 @@
 /** The app's side of the widgets. Their code loads only once the screen has what it needs. */
 import { useEffect } from 'react';
 import type { WidgetServices } from '../core/services';
-import { pause } from '../core/slices';
 import { cacheOf } from '../core/storage/cache';
+import { pause } from '../core/waiting';
 import { useIsInForeground, useIsOnline, useServices } from './services';
 import { useObservable, usePlaces, useSettings } from './userData';
 

@@ -3,7 +3,7 @@ import { useNavigation } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { withDeadline } from '../core/sources/request';
+import { withDeadline } from '../core/waiting';
 import { useServices } from '../state/services';
 import { SPACE, useTheme } from '../theme';
 import { RoundButton } from './buttons';
@@ -29,7 +29,7 @@ function ScrollBody({ top, bottom, onRefresh, children }: ScrollBodyProps) {
     device.haptic('impact');
     setIsPulled(true);
     // A slow refresh goes on without the spinner, and its section reports a failure.
-    await withDeadline(LONGEST_SPIN_MS, undefined, refresh).catch(() => undefined);
+    await withDeadline(LONGEST_SPIN_MS, refresh).catch(() => undefined);
     setIsPulled(false);
   }
 

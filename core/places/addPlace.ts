@@ -1,11 +1,11 @@
 /** Turns a point into a place. The points lookup decides whether it is in the US. */
-import { NO_CONNECTION, UNAVAILABLE } from '../freshness';
 import { pointResource } from '../forecast/resources';
+import { NO_CONNECTION, UNAVAILABLE } from '../freshness';
 import { pointKey, roundPoint, type LatLon } from '../geo';
 import type { DataServices } from '../services';
-import { pause } from '../slices';
 import { isNotFound } from '../sources/request';
 import { cacheOf } from '../storage/cache';
+import { pause } from '../waiting';
 import type { Place } from './place';
 import { activatePlace, DEVICE_PLACE_ID, savePlace } from './savedPlaces';
 import { placeName, type Candidate } from './search';

@@ -1,10 +1,10 @@
 /** The place that follows the phone, and what becomes of it when the permission goes. */
 import { milesBetween } from '../geo';
+import { inTurn } from '../inTurn';
 import { oncePer } from '../oncePer';
 import type { Services } from '../services';
 import { changeSettings, settingsOf } from '../settings';
-import { withDeadline } from '../sources/request';
-import { inTurn } from '../storage/inTurn';
+import { withDeadline } from '../waiting';
 import { describePlace, lookupProblem } from './addPlace';
 import { deletePlace, DEVICE_PLACE_ID, placesOf, savePlace } from './savedPlaces';
 
@@ -21,7 +21,7 @@ const NOT_FOUND: LocateOutcome = {
 };
 
 const readPosition = ({ locator }: Services) =>
-  withDeadline(POSITION_TIMEOUT_MS, undefined, () => locator.position()).catch(() => null);
+  withDeadline(POSITION_TIMEOUT_MS, () => locator.position()).catch(() => null);
 
 export const stopFollowingDevice = (services: Services) => deletePlace(services, DEVICE_PLACE_ID);
 

@@ -1,7 +1,7 @@
 /** A search for a place: the bundled towns at once, joined by what the phone's geocoder adds. */
 import { milesBetween, type LatLon } from '../geo';
 import type { GeocoderMatch, Services } from '../services';
-import { withDeadline } from '../sources/request';
+import { withDeadline } from '../waiting';
 import { nameKey, plainWords } from './spelling';
 import { STATE_NAMES, type StateCode } from './states';
 import type { Town } from './towns';
@@ -34,7 +34,7 @@ export function searchProblem(text: string): string | null {
 
 /** On some Android phones a failed call never settles. */
 export const geocode = ({ geocoder }: Services, text: string, signal?: AbortSignal) =>
-  withDeadline(GEOCODER_TIMEOUT_MS, signal, () => geocoder.search(text));
+  withDeadline(GEOCODER_TIMEOUT_MS, () => geocoder.search(text), signal);
 
 const fromTown = ({ name, stateCode, lat, lon }: Town): Candidate => ({
   town: name,

@@ -1,7 +1,7 @@
 /** Reads the PNGs that hold radar and terrain. */
 import UPNG from '@pdf-lib/upng';
-import { pause } from '../slices';
-import { inTurn } from '../storage/inTurn';
+import { inTurn } from '../inTurn';
+import { pause } from '../waiting';
 
 export interface PictureSize {
   width: number;

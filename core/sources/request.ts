@@ -4,7 +4,7 @@
  */
 import type { ZodMiniType } from 'zod/mini';
 import type { DataServices, HttpReply } from '../services';
-import { pause } from '../slices';
+import { pause, TimeoutError, withDeadline } from '../waiting';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 const DEFAULT_MAX_BYTES = 1_000_000;
@@ -87,10 +87,12 @@ function pausesAfter(error: unknown): number[] {
 
 async function attempt<T>({ services, signal }: RequestContext, source: SourceRequest<T>) {
   if (!services.connectivity.isOnline()) throw new SourceError('offline', 'No connection');
-  const body = await withDeadline(source.timeoutMs ?? DEFAULT_TIMEOUT_MS, signal, (deadline) =>
-    download(services, source, deadline),
+  const body = await withDeadline(
+    source.timeoutMs ?? DEFAULT_TIMEOUT_MS,
+    (deadline) => download(services, source, deadline),
+    signal,
   ).catch((error: unknown) => {
-    throw asSourceError('network', error);
+    throw asSourceError(error instanceof TimeoutError ? 'timeout' : 'network', error);
   });
   try {
     return await body.parse();
@@ -124,28 +126,6 @@ async function download<T>(
   const downloaded = await read(reply);
   checkSize(downloaded.size);
   return downloaded;
-}
-
-/** Settles in time even if the work ignores its signal, and leaves no download running. */
-export async function withDeadline<T>(
-  ms: number,
-  signal: AbortSignal | undefined,
-  work: (signal: AbortSignal) => Promise<T>,
-): Promise<T> {
-  if (signal?.aborted) throw new Error('Canceled');
-  const controller = new AbortController();
-  const abort = () => controller.abort();
-  signal?.addEventListener('abort', abort);
-  const timeout = async (): Promise<never> => {
-    await pause(ms, controller.signal);
-    throw new SourceError('timeout', `No reply in ${ms / 1000} s`);
-  };
-  try {
-    return await Promise.race([work(controller.signal), timeout()]);
-  } finally {
-    signal?.removeEventListener('abort', abort);
-    abort();
-  }
 }
 
 function asSourceError(kind: FailureKind, error: unknown): SourceError {

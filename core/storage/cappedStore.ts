@@ -3,8 +3,8 @@
  * of it, drops its oldest entries first and never touches a key outside its prefix.
  */
 import * as z from 'zod/mini';
+import { inTurn } from '../inTurn';
 import type { KeyValueStore } from '../services';
-import { inTurn } from './inTurn';
 import { parseStored } from './parseStored';
 
 export const CACHE_PREFIX = 'plainair.cache';

@@ -3,10 +3,10 @@
  * is never evicted, and is written twice so that a stop in the middle of a write leaves one whole.
  */
 import * as z from 'zod/mini';
+import { inTurn } from '../inTurn';
 import { Observable } from '../observable';
 import type { KeyValueStore } from '../services';
 import { clearCachedEntries } from './cappedStore';
-import { inTurn } from './inTurn';
 import { parseStored } from './parseStored';
 
 export interface UserDataSpec<T> {

@@ -13,8 +13,8 @@ import { placeKey, type Place } from '../places/place';
 import type { StateCode } from '../places/states';
 import type { Look } from '../quantities';
 import type { WidgetHost } from '../services';
-import { withDeadline } from '../sources/request';
 import type { LoadContext } from '../storage/cache';
+import { withDeadline } from '../waiting';
 import type { MapPicture } from './radarResources';
 import { MAP_PICTURE } from './types';
 
@@ -54,7 +54,7 @@ export async function takeMapPicture(
     const rain = await newestRain(context, model, look);
     const parts = stackParts(land, landLayers(look, grounds[look]), rain ? [rain.part] : []);
     const view = { ...camera, ...MAP_PICTURE, center: toPosition(camera.center) };
-    const png = await withDeadline(SNAPSHOT_TIMEOUT_MS, undefined, () =>
+    const png = await withDeadline(SNAPSHOT_TIMEOUT_MS, () =>
       host.snapMap({ ...view, style: styleOf(composeScene(parts)) }),
     );
     return { png, radarTime: rain?.time ?? null };

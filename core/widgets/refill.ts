@@ -4,6 +4,7 @@
  */
 import { groups, sort } from 'd3-array';
 import { FORECAST_TTL_MIN, forecastResource, hourlyResource } from '../forecast/resources';
+import { inTurn } from '../inTurn';
 import { oncePer } from '../oncePer';
 import type { Place } from '../places/place';
 import { activePlace, placesOf } from '../places/savedPlaces';
@@ -12,7 +13,6 @@ import { feedScorecard } from '../scorecard/feed';
 import type { WidgetHost, WidgetServices } from '../services';
 import { settingsOf } from '../settings';
 import { cacheOf, isFresh, type Resource } from '../storage/cache';
-import { inTurn } from '../storage/inTurn';
 import { nowcastsResource, pictureResource } from './radarResources';
 import { fetchWeather } from './storedWeather';
 import { WIDGET_KINDS, type WidgetKind } from './types';

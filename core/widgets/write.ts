@@ -1,14 +1,15 @@
 /** Works out every widget from what is stored, with no request, and hands over what has changed. */
+import { inTurn } from '../inTurn';
 import { oncePer } from '../oncePer';
 import { placeKey, type Place } from '../places/place';
 import { activePlace, placesOf } from '../places/savedPlaces';
 import type { Units } from '../quantities';
 import type { WidgetServices } from '../services';
 import { settingsOf } from '../settings';
-import { pause, runSliced } from '../slices';
+import { runSliced } from '../slices';
 import { cacheOf } from '../storage/cache';
-import { inTurn } from '../storage/inTurn';
 import { startOfHour } from '../time';
+import { pause } from '../waiting';
 import { mapCards } from './mapCards';
 import { nowcastsResource, pictureResource } from './radarResources';
 import { storedWeather } from './storedWeather';

@@ -1,6 +1,6 @@
 /** A `fetch` that answers from the sample world, so that the real clients and parsers run on it. */
 import type { Fetch } from '../../core/services';
-import { pause } from '../../core/slices';
+import { pause } from '../../core/waiting';
 import type { ScenarioId } from '../world/scenarios';
 import { createWorld } from '../world/weather';
 import { sourceOf, type SourceId } from './catalog';

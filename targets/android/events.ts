@@ -4,7 +4,7 @@ import type {
   WidgetTaskHandlerProps,
 } from 'react-native-android-widget';
 import type { WidgetServices } from '../../core/services';
-import { withDeadline } from '../../core/sources/request';
+import { withDeadline } from '../../core/waiting';
 import { forgetChoice, saveChoice, type WidgetChoice } from '../../core/widgets/choices';
 import { refillWidgets } from '../../core/widgets/refill';
 import { currentLayout } from './surface';
@@ -28,9 +28,7 @@ export async function finishSetup(
 ): Promise<void> {
   await saveChoice(services, choice);
   // Timers stop once the screen closes, so the chosen place's weather is fetched first.
-  await withDeadline(SETUP_WAIT_MS, undefined, () => refillWidgets(services)).catch(
-    () => undefined,
-  );
+  await withDeadline(SETUP_WAIT_MS, () => refillWidgets(services)).catch(() => undefined);
   renderWidget(await currentLayout(services, widgetInfo));
   setResult('ok');
 }

@@ -6,8 +6,8 @@ import { followDevice, startFollowingDevice } from '../../core/places/devicePlac
 import { deletePlace, placesOf, renamePlace } from '../../core/places/savedPlaces';
 import { loadTowns } from '../../core/places/towns';
 import { scoreSheetsOf } from '../../core/scorecard/sheets';
-import { pause } from '../../core/slices';
 import { cacheOf } from '../../core/storage/cache';
+import { pause } from '../../core/waiting';
 import { refillWidgets } from '../../core/widgets/refill';
 import { storedWeather } from '../../core/widgets/storedWeather';
 import { sampleFetch } from '../../dev/sources/sampleFetch';

@@ -2,8 +2,8 @@
 import { createHash } from 'node:crypto';
 import { rollup } from 'd3-array';
 import { afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
-import { pause } from '../../core/slices';
 import { HOUR_MS } from '../../core/time';
+import { pause } from '../../core/waiting';
 import { SOURCE_IDS, sourceOf } from '../../dev/sources/catalog';
 import { sampleFetch } from '../../dev/sources/sampleFetch';
 import { PROBES } from '../../scripts/live/probes';

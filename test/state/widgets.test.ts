@@ -1,6 +1,6 @@
 import { expect, test, vi } from 'vitest';
 import { changeSettings } from '../../core/settings';
-import { pause } from '../../core/slices';
+import { pause } from '../../core/waiting';
 import { sampleFetch } from '../../dev/sources/sampleFetch';
 import { useWeather } from '../../state/weather';
 import { WidgetRefill } from '../../state/widgets';

@@ -1,9 +1,9 @@
 /** Builds temperature, cloud or wind for all of a forecast's hours, once its layer is on. */
 import type { Feature } from 'geojson';
+import { inTurn } from '../../inTurn';
 import type { Look } from '../../quantities';
 import { runSliced, type SlicedWork } from '../../slices';
 import type { CacheEntry, Resource } from '../../storage/cache';
-import { inTurn } from '../../storage/inTurn';
 import { resample } from '../raster';
 import { sceneSource, type ScenePart, type SceneSource } from '../scene';
 import type { StateModel } from '../stateModel';

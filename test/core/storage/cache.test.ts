@@ -1,10 +1,10 @@
 import { expect, test, vi } from 'vitest';
 import { freshnessWarning } from '../../../core/freshness';
-import { pause } from '../../../core/slices';
 import { cacheOf } from '../../../core/storage/cache';
 import { CACHE_PREFIX, cappedStore } from '../../../core/storage/cappedStore';
 import { fileShelf } from '../../../core/storage/fileShelf';
 import { DAY_MS, MINUTE_MS } from '../../../core/time';
+import { pause } from '../../../core/waiting';
 import { SAMPLE_NOW } from '../../support/preview';
 import { memoryFiles, memoryStore, testServices } from '../../support/services';
 
