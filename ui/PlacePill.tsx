@@ -1,6 +1,7 @@
 /** Floats at the top of a tab: a way into Places, and a dot to tap for each saved place. */
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
+import { clamp } from '../core/clamp';
 import type { Place } from '../core/places/place';
 import { useActivePlace, useChangeSettings, usePlaces } from '../state/userData';
 import { RADIUS, SPACE, TOUCH_SIZE, useTheme } from '../theme';
@@ -19,7 +20,7 @@ export function PlacePill({ maxDots = MAX_DOTS }: { maxDots?: number }) {
   const places = usePlaces();
   const active = useActivePlace();
   const centered = (active ? places.indexOf(active) : 0) - Math.floor(maxDots / 2);
-  const first = Math.max(0, Math.min(centered, places.length - maxDots));
+  const first = clamp(centered, 0, places.length - maxDots);
   const dots = places.length > 1 ? places.slice(first, first + maxDots) : [];
   return (
     <FloatingPill style={[styles.pill, { top }]}>

@@ -1,7 +1,14 @@
 /** Finds the nearest airports that are reporting, and their forecasts. */
 import { sort } from 'd3-array';
-import { milesBetween, pointKey, toRadians, type LatLon } from '../geo';
-import { fetchAirports, fetchMetars, fetchTafs, type Box } from '../sources/awc';
+import {
+  MILES_PER_DEGREE,
+  milesBetween,
+  pointKey,
+  toRadians,
+  type Bounds,
+  type LatLon,
+} from '../geo';
+import { fetchAirports, fetchMetars, fetchTafs } from '../sources/awc';
 import { SourceError } from '../sources/request';
 import type { Resource } from '../storage/cache';
 import type { Station, Taf } from './types';
@@ -14,16 +21,15 @@ const STATIONS_SHOWN = 5;
 const ASKED_AT_ONCE = 10;
 /** The search starts small because a reply is cut off at 400 rows. */
 const SEARCH_MILES = [40, 100, 250, 600];
-const MILES_PER_DEGREE = 69;
 
 /** Two boxes where one would cross 180°, which the service does not allow. */
-function boxesAround({ lat, lon }: LatLon, miles: number): Box[] {
+function boxesAround({ lat, lon }: LatLon, miles: number): Bounds[] {
   const halfHeight = miles / MILES_PER_DEGREE;
   const [south, north] = [lat - halfHeight, lat + halfHeight];
   const halfWidth = halfHeight / Math.cos(toRadians(Math.abs(lat) + halfHeight));
-  return [lon - 360, lon, lon + 360].flatMap((center): Box[] => {
+  return [lon - 360, lon, lon + 360].flatMap((center): Bounds[] => {
     const [west, east] = [Math.max(-180, center - halfWidth), Math.min(180, center + halfWidth)];
-    return west < east ? [[south, west, north, east]] : [];
+    return west < east ? [{ west, south, east, north }] : [];
   });
 }
 

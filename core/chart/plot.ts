@@ -1,6 +1,7 @@
 /** Where a chart's values and labels fall, in points. */
 import { max, minIndex } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
+import { clamp } from '../clamp';
 import type { Axis, Tick } from './axis';
 
 export interface Plot {
@@ -37,7 +38,7 @@ export function placeLabels(ticks: Tick[], plot: Plot): Tick[] {
   const half = ({ label }: Tick) => labelWidth(label) / 2;
   const placed = ticks.map((tick) => ({
     label: tick.label,
-    at: Math.max(half(tick), Math.min(plot.right - half(tick), plot.x(tick.at))),
+    at: clamp(plot.x(tick.at), half(tick), plot.right - half(tick)),
   }));
   const areApart = (a: Tick, b?: Tick) => !b || b.at - a.at >= half(a) + half(b) + LABEL_GAP;
   for (let every = 1; ; every++) {

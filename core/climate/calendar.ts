@@ -1,5 +1,6 @@
 /** Dates as whole numbers, so that a date is an index into a record and no time zone can shift it. */
 import { range } from 'd3-array';
+import { clamp } from '../clamp';
 import { DAY_MS, type IsoDate } from '../time';
 
 /** Days since January 1, 1970. */
@@ -40,7 +41,7 @@ export const lengthOf = ({ from, to }: Span) => to - from + 1;
 export const allIn = ({ from, to }: Span) => range(from, to + 1);
 export const upTo = (last: number, { from, to }: Span): Span => ({ from, to: Math.min(to, last) });
 
-export const clampTo = ({ from, to }: Span, value: number) => Math.max(from, Math.min(to, value));
+export const clampTo = ({ from, to }: Span, value: number) => clamp(value, from, to);
 export const isWithin = ({ from, to }: Span, value: number) => value >= from && value <= to;
 
 /** The year in which the day's season began. */

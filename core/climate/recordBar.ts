@@ -1,6 +1,7 @@
 /** Where things fall on the bar from record low to record high, in points. */
 import { extent } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
+import { clamp } from '../clamp';
 
 /** It reaches past a record when a value does. */
 export function barScale(values: (number | null | undefined)[], width: number, inset: number) {
@@ -16,13 +17,10 @@ export function spreadLabels(risingCenters: number[], labelWidth: number, width:
     first === undefined || second === undefined ? 0 : Math.max(0, first + labelWidth - second);
   return lefts.map((left, index) => {
     const parted = left + (index === 0 ? -overlap : overlap) / 2;
-    return Math.max(
-      index * labelWidth,
-      Math.min(width - (lefts.length - index) * labelWidth, parted),
-    );
+    return clamp(parted, index * labelWidth, width - (lefts.length - index) * labelWidth);
   });
 }
 
 /** How far the middle one of three captions moves toward its mark, short of meeting the others. */
 export const nudgeToward = (center: number, width: number) =>
-  Math.max(-width / 12, Math.min(width / 12, center - width / 2));
+  clamp(center - width / 2, -width / 12, width / 12);

@@ -2,11 +2,11 @@
 import { sort } from 'd3-array';
 import { FORECAST_TTL_MIN, withPointMeta } from '../forecast/resources';
 import type { Forecast } from '../forecast/types';
-import { milesBetween, pointKey, toRadians, type LatLon } from '../geo';
+import { milesBetween, pointKey, toRadians, type Bounds, type LatLon } from '../geo';
 import type { Place } from '../places/place';
 import type { DataServices } from '../services';
 import { fetchNormals, fetchRecentDays, fetchWholeRecord } from '../sources/acis/days';
-import { fetchNeighbors, fetchThreads, type Box, type Neighbor } from '../sources/acis/stations';
+import { fetchNeighbors, fetchThreads, type Neighbor } from '../sources/acis/stations';
 import { fetchForecast } from '../sources/nws/forecast';
 import type { Resource } from '../storage/cache';
 import { fileShelf } from '../storage/fileShelf';
@@ -28,9 +28,10 @@ const BOX_REACHES_DEGREES = [0.9, 1.8, 3.6];
 
 class NoStationError extends Error {}
 
-function boxAround({ lat, lon }: LatLon, reach: number): Box {
+function boxAround({ lat, lon }: LatLon, reach: number): Bounds {
   const across = reach / Math.cos(toRadians(lat));
-  return [Math.max(-180, lon - across), lat - reach, Math.min(180, lon + across), lat + reach];
+  const [west, east] = [Math.max(-180, lon - across), Math.min(180, lon + across)];
+  return { west, south: lat - reach, east, north: lat + reach };
 }
 
 const neighborsResource = (center: LatLon, zone: string): Resource<Neighbor[]> => ({

@@ -1,4 +1,5 @@
 /** Turns a state's geography and terrain into its model, in slices. */
+import type { Bounds } from '../geo';
 import type { SlicedWork } from '../slices';
 import type { Terrain } from '../sources/terrain';
 import { contours } from './contours';
@@ -7,7 +8,7 @@ import { columnLons, gridOver, rowLats, type Grid } from './grid';
 import { ringArea } from './plane';
 import { coverage, resample, soften } from './raster';
 import { castShadow } from './shadow';
-import { STAGE_SPAN, UNIT_METERS, type Bounds, type Stage } from './stage';
+import { STAGE_SPAN, UNIT_METERS, type Stage } from './stage';
 import type { ModelDetail, StateModel } from './stateModel';
 import { layWater } from './water';
 

@@ -1,4 +1,5 @@
 /** Each state's bundled outline, lakes and rivers, loaded when it is needed. */
+import { clamp } from '../clamp';
 import { milesBetween, type LatLon } from '../geo';
 import { STATE_CODES, type StateCode } from '../places/states';
 import BOUNDS from './data/bounds.json';
@@ -45,7 +46,7 @@ export async function stateAt(place: LatLon): Promise<StateCode | null> {
   for (const code of STATE_CODES) {
     const stage = stageOf(code);
     const point = toStage(stage, place);
-    const allowance = allowanceAt(stage, { x: 0, y: Math.min(Math.max(point.y, 0), stage.height) });
+    const allowance = allowanceAt(stage, { x: 0, y: clamp(point.y, 0, stage.height) });
     const overshoot = Math.max(-point.x, -point.y, point.x - stage.width, point.y - stage.height);
     if (overshoot > allowance) continue;
 

@@ -1,4 +1,5 @@
 /** Whole-grid passes for the land model, written as plain loops because phones have no JIT. */
+import { clamp } from '../clamp';
 import type { SlicedWork } from '../slices';
 import type { Grid } from './grid';
 import type { Path } from './plane';
@@ -10,7 +11,7 @@ const SCANS_PER_ROW = 6;
 
 /** Bilinear. Beyond the source, its edge carries on. */
 export function* resample(from: Grid, values: Float32Array, to: Grid): SlicedWork<Float32Array> {
-  const within = (at: number, count: number) => Math.min(Math.max(at, 0), count - 1.001);
+  const within = (at: number, count: number) => clamp(at, 0, count - 1.001);
   const { cols, rows } = to;
   const xs = Array.from({ length: cols }, (_, col) =>
     within((to.left + col * to.step - from.left) / from.step, from.cols),

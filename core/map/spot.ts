@@ -1,6 +1,5 @@
 /** Where a pressed spot is, in words. */
-import { compassPoint, milesBetween, toDegrees } from '../geo';
-import { nearest } from '../places/towns';
+import { compassPoint, milesBetween, nearest, toDegrees } from '../geo';
 import { formatValue, type Units } from '../quantities';
 import { allowanceAt } from './geography';
 import type { StateAtlas } from './modelResources';

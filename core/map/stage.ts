@@ -4,7 +4,7 @@
  * meets the map's edge at 180°.
  */
 import type { Position } from 'geojson';
-import { toDegrees, toRadians, type LatLon } from '../geo';
+import { toDegrees, toRadians, type Bounds, type LatLon } from '../geo';
 
 /** The length of any state's long side, in stage units. */
 export const STAGE_SPAN = 256;
@@ -12,14 +12,6 @@ export const STAGE_SPAN = 256;
 /** A stage unit in the map's degrees, and in the meters of `fill-extrusion-height`. */
 export const UNIT_DEGREES = 0.001;
 export const UNIT_METERS = 111.2;
-
-/** Degrees. `west` is below -180 for Alaska, so that it is always less than `east`. */
-export interface Bounds {
-  west: number;
-  south: number;
-  east: number;
-  north: number;
-}
 
 /** Stage units east and south of the northwest corner of the state's bounds. */
 export interface StagePoint {
@@ -29,6 +21,7 @@ export interface StagePoint {
 
 /** A state's bounds in Web Mercator, scaled to the stage. */
 export interface Stage {
+  /** `west` is below -180 for Alaska, so that it is always less than `east`. */
   bounds: Bounds;
   width: number;
   height: number;

@@ -1,16 +1,16 @@
 /** Turns a point into a place. The points lookup decides whether it is in the US. */
 import { pointResource } from '../forecast/resources';
 import { NO_CONNECTION, UNAVAILABLE } from '../freshness';
-import { pointKey, roundPoint, type LatLon } from '../geo';
+import { nearest, pointKey, roundPoint, type LatLon } from '../geo';
 import type { DataServices } from '../services';
 import { isNotFound } from '../sources/request';
 import { cacheOf } from '../storage/cache';
 import { pause } from '../waiting';
-import type { Place } from './place';
+import { placeName, type Place } from './place';
 import { activatePlace, DEVICE_PLACE_ID, savePlace } from './savedPlaces';
-import { placeName, type Candidate } from './search';
+import type { Candidate } from './search';
 import { STATE_CODES, type StateCode } from './states';
-import { loadTowns, nearest, type Town } from './towns';
+import { loadTowns, type Town } from './towns';
 
 const US_ONLY = 'US locations only';
 const NO_FORECAST = 'No forecast for this spot. Try a nearby town';

@@ -20,3 +20,6 @@ export type PlacePoint = Pick<Place, 'id' | 'lat' | 'lon'>;
 
 /** For cache keys. The id alone would not do, since the device's place moves. */
 export const placeKey = (place: PlacePoint) => `${place.id}@${pointKey(place)}`;
+
+export const placeName = (town: string, stateCode: StateCode | null) =>
+  stateCode ? `${town}, ${stateCode}` : town;

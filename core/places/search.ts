@@ -3,7 +3,7 @@ import { milesBetween, type LatLon } from '../geo';
 import type { GeocoderMatch, Services } from '../services';
 import { withDeadline } from '../waiting';
 import { nameKey, plainWords } from './spelling';
-import { STATE_NAMES, type StateCode } from './states';
+import { STATE_NAMES, TERRITORY_CODES, type StateCode } from './states';
 import type { Town } from './towns';
 
 export const MIN_SEARCH_LENGTH = 2;
@@ -11,7 +11,7 @@ const MAX_SEARCH_LENGTH = 80;
 const GEOCODER_TIMEOUT_MS = 6000;
 /** Two sources can put one town's center this far apart. */
 const SAME_TOWN_MILES = 15;
-const US_COUNTRY_CODES = ['US', 'PR', 'GU', 'VI', 'MP', 'AS'];
+const US_COUNTRY_CODES = ['US', ...TERRITORY_CODES];
 
 export interface Candidate extends LatLon {
   town: string;
@@ -21,9 +21,6 @@ export interface Candidate extends LatLon {
   region: string;
   isForeign: boolean;
 }
-
-export const placeName = (town: string, stateCode: StateCode | null) =>
-  stateCode ? `${town}, ${stateCode}` : town;
 
 /** Why this text cannot be searched for, or null if it can. */
 export function searchProblem(text: string): string | null {

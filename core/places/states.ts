@@ -19,4 +19,7 @@ export type StateCode = keyof typeof STATE_NAMES;
 
 export const STATE_CODES = Object.keys(STATE_NAMES) as StateCode[];
 
+/** Each is also an ISO 3166 country code. */
+export const TERRITORY_CODES = ['AS', 'GU', 'MP', 'PR', 'VI'];
+
 export const isStateCode = (text: string): text is StateCode => Object.hasOwn(STATE_NAMES, text);

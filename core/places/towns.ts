@@ -1,6 +1,5 @@
 /** The bundled US towns with their ZIP codes, read a state at a time and only when asked for. */
-import { least } from 'd3-array';
-import { milesBetween, type LatLon } from '../geo';
+import type { LatLon } from '../geo';
 import type { StateCode } from './states';
 
 export interface Town extends LatLon {
@@ -32,8 +31,4 @@ export async function loadTowns(stateCode: StateCode): Promise<Town[]> {
     parsed.get(stateCode) ?? lines[stateCode].split(';').map((line) => parseTown(line, stateCode));
   parsed.set(stateCode, towns);
   return towns;
-}
-
-export function nearest<T extends LatLon>(candidates: T[], point: LatLon): T | null {
-  return least(candidates, (candidate) => milesBetween(candidate, point)) ?? null;
 }

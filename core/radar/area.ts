@@ -1,7 +1,7 @@
 /** The box of radar that is fetched for a state, in plain degrees with north at the top. */
-import { toRadians, type LatLon } from '../geo';
+import { MILES_PER_DEGREE, toRadians, type Bounds, type LatLon } from '../geo';
 import { stageOf } from '../map/geography';
-import { wrapLon, type Bounds } from '../map/stage';
+import { wrapLon } from '../map/stage';
 import type { StateCode } from '../places/states';
 import type { PictureSize } from '../sources/png';
 
@@ -10,7 +10,6 @@ const MARGIN_DEGREES = 1;
 const LONG_SIDE_PIXELS = 448;
 /** The mosaic holds nothing finer. */
 const FINEST_DEGREES = 0.01;
-const MILES_PER_DEGREE = 69.1;
 
 /** The radar mosaics and how far each reaches. */
 const RADAR_REGIONS = {

@@ -2,12 +2,11 @@
 import { greatest } from 'd3-array';
 import * as z from 'zod/mini';
 import type { Airport, CodedReport, Taf } from '../aviation/types';
+import type { Bounds } from '../geo';
 import { instant } from './nws/wire';
 import { asText, request, type RequestContext } from './request';
 
 const API = 'https://aviationweather.gov/api/data';
-
-export type Box = [south: number, west: number, north: number, east: number];
 
 const siteSchema = z.object({
   icaoId: z.nullish(z.string().check(z.regex(/^[A-Z\d]*$/))),
@@ -47,8 +46,10 @@ const latestOfEach = <T extends CodedReport>(ids: string[], reports: T[]) =>
   });
 
 /** Only those that send METARs: the list also has buoys and silent airfields. */
-export async function fetchAirports(context: RequestContext, box: Box): Promise<Airport[]> {
-  const edges = box.map((degrees) => degrees.toFixed(2)).join();
+export async function fetchAirports(context: RequestContext, box: Bounds): Promise<Airport[]> {
+  const edges = [box.south, box.west, box.north, box.east]
+    .map((degrees) => degrees.toFixed(2))
+    .join();
   const sites = await requestRows(context, `stationinfo?bbox=${edges}`, siteSchema);
   return sites.flatMap(({ icaoId: id, site, lat, lon, siteType }) =>
     id && siteType?.includes('METAR') ? { id, name: site || id, lat, lon } : [],

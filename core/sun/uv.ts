@@ -1,7 +1,8 @@
 /** The UV index for a place, and what its figures mean. */
 import { greatest } from 'd3-array';
+import { nearest } from '../geo';
 import { placeKey, type Place } from '../places/place';
-import { loadTowns, nearest } from '../places/towns';
+import { loadTowns } from '../places/towns';
 import { fetchUvHours } from '../sources/epa';
 import { SourceError } from '../sources/request';
 import type { Resource } from '../storage/cache';

@@ -5,6 +5,7 @@
 import alea from 'alea';
 import { scaleLinear } from 'd3-scale';
 import { createNoise3D } from 'simplex-noise';
+import { clamp } from '../../core/clamp';
 import type { LatLon } from '../../core/geo';
 import { MM_PER_INCH, toCelsius } from '../../core/quantities';
 import { HOUR_MS } from '../../core/time';
@@ -45,7 +46,6 @@ const DRIFT_DEGREES_PER_HOUR = { east: 0.5, north: 0.16 };
 const FAINTEST_DBZ = 10;
 
 const noise = createNoise3D(alea('plainair'));
-const clamp = (value: number, low: number, high: number) => Math.min(high, Math.max(low, value));
 
 /** A pattern about `degrees` across that drifts with the storms and changes over `hours`. */
 function pattern({ lat, lon }: LatLon, time: number, degrees: number, hours: number): number {

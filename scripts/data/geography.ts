@@ -10,6 +10,7 @@ import clipping, { type Polygon } from 'polygon-clipping';
 import { read as readShapefile } from 'shapefile';
 import simplify from 'simplify-js';
 import { feature } from 'topojson-client';
+import type { Bounds } from '../../core/geo';
 import { packPath, type PackedGeography } from '../../core/map/packedPath';
 import {
   between,
@@ -20,14 +21,7 @@ import {
   ringArea,
   type Path,
 } from '../../core/map/plane';
-import {
-  stageFor,
-  toStage,
-  wrapLon,
-  type Bounds,
-  type Stage,
-  type StagePoint,
-} from '../../core/map/stage';
+import { stageFor, toStage, wrapLon, type Stage, type StagePoint } from '../../core/map/stage';
 import { STATE_CODES, STATE_NAMES, type StateCode } from '../../core/places/states';
 
 const OUTPUT = join(__dirname, '../../core/map/data');

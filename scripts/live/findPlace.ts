@@ -1,10 +1,8 @@
 /** A place from the bundled towns alone, so that no source has to work for the others to be checked. */
 import zoneAt from '@photostructure/tz-lookup';
-import { milesBetween, pointKey, roundPoint, type LatLon } from '../../core/geo';
-import type { Place } from '../../core/places/place';
-import { placeName } from '../../core/places/search';
+import { milesBetween, nearest, pointKey, roundPoint, type LatLon } from '../../core/geo';
+import { placeName, type Place } from '../../core/places/place';
 import { buildTownIndex, findTowns } from '../../core/places/townSearch';
-import { nearest } from '../../core/places/towns';
 
 /** A point further than this from every US town is abroad, or has lost its minus sign. */
 const FARTHEST_TOWN_MILES = 150;

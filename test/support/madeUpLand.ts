@@ -1,4 +1,5 @@
 /** Models of real states on invented ground, for tests that need no samples. */
+import { clamp } from '../../core/clamp';
 import { buildModel } from '../../core/map/buildModel';
 import { loadGeography } from '../../core/map/geography';
 import { gridOver, pointOf } from '../../core/map/grid';
@@ -12,7 +13,7 @@ export const PEAK = { x: 128, y: 90 };
 
 /** A plain at 4,000 ft, with one steep mountain whose level top is at 14,000 ft. */
 export const loneMountain = (point: StagePoint) =>
-  Math.min(Math.max(18_000 - 1000 * distance(point, PEAK), 4000), 14_000);
+  clamp(18_000 - 1000 * distance(point, PEAK), 4000, 14_000);
 
 export async function madeUpModel(
   code: StateCode,

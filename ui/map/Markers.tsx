@@ -4,6 +4,7 @@
  */
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { clamp } from '../../core/clamp';
 import { lens, type Size } from '../../core/map/camera';
 import type { Insets } from '../../core/map/framing';
 import type { StateAtlas } from '../../core/map/modelResources';
@@ -91,7 +92,6 @@ export function Markers({
 
 /** Near the screen's edge the flag slides along its post, as far as it can without coming off. */
 function flagCenter(postX: number, flagWidth: number, screenWidth: number): number {
-  const clamp = (value: number, low: number, high: number) => Math.min(Math.max(value, low), high);
   const margin = flagWidth / 2 + SPACE.sm;
   const reach = Math.max(flagWidth / 2 - RADIUS.tile, 0);
   return clamp(clamp(postX, margin, screenWidth - margin), postX - reach, postX + reach);

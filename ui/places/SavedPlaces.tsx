@@ -2,9 +2,8 @@
 import { useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
-import type { Place } from '../../core/places/place';
+import { placeName, type Place } from '../../core/places/place';
 import { deletePlace, movePlace, restorePlace } from '../../core/places/savedPlaces';
-import { placeName } from '../../core/places/search';
 import { STATE_NAMES } from '../../core/places/states';
 import { useServices } from '../../state/services';
 import { useActivePlace, usePlaces } from '../../state/userData';

@@ -2,7 +2,7 @@
 import { greatest } from 'd3-array';
 import * as z from 'zod/mini';
 import type { Station } from '../../climate/stations';
-import { compassDegrees } from '../../geo';
+import { compassDegrees, type Bounds } from '../../geo';
 import { daysBetween, type IsoDate } from '../../time';
 import { capitalize } from '../../wording';
 import type { RequestContext } from '../request';
@@ -12,8 +12,6 @@ export interface Neighbor extends Station {
   /** The ids that a thread hosted here could have. */
   threadIds: string[];
 }
-
-export type Box = [west: number, south: number, east: number, north: number];
 
 const MAX_THREAD_IDS = 150;
 const ABBREVIATIONS: Record<string, string> = {
@@ -72,9 +70,9 @@ function threadIdOf(sid: string): string[] {
   return type === '5' ? [`${id.slice(1)}thr`] : [];
 }
 
-export async function fetchNeighbors(context: RequestContext, box: Box, today: IsoDate) {
+export async function fetchNeighbors(context: RequestContext, box: Bounds, today: IsoDate) {
   const found = await fetchMeta(context, {
-    bbox: box.map((degrees) => degrees.toFixed(1)).join(','),
+    bbox: [box.west, box.south, box.east, box.north].map((degrees) => degrees.toFixed(1)).join(','),
     sdate: '1990-01-01',
     edate: today,
     meta: 'name,sids,ll,elev,uid,valid_daterange',

@@ -1,5 +1,4 @@
-import { milesBetween } from '../../../core/geo';
-import { nearest } from '../../../core/places/towns';
+import { milesBetween, nearest } from '../../../core/geo';
 import { airportsNear, allTowns } from '../../world/airports';
 import { reply, type Answer } from '../reply';
 import { API, cellAt, zoneOf } from './wire';

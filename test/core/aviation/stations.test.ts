@@ -36,7 +36,7 @@ function silencing(isSilent) {
 describe.skipIf(!hasSamples)('recorded replies', () => {
   test('the airport list leaves out a field that sends no reports', async () => {
     const context = answering(sampleText('awc/charlotte-stationinfo.json'));
-    const airports = await fetchAirports(context, [34, -82, 36, -80]);
+    const airports = await fetchAirports(context, { west: -82, south: 34, east: -80, north: 36 });
     expect(airports).toHaveLength(12);
     expect(idsOf(airports)).not.toContain('KPYG');
     expect(airports[1]).toEqual({
@@ -112,7 +112,8 @@ test('a buoy and a faulty row do not cost an airport its place', async () => {
     { ...site, icaoId: 'KAAA', lat: null },
     { ...site, icaoId: 'KBBB' },
   ];
-  expect(idsOf(await fetchAirports(answering(rows), [39, -91, 41, -89]))).toEqual(['KBBB']);
+  const box = { west: -91, south: 39, east: -89, north: 41 };
+  expect(idsOf(await fetchAirports(answering(rows), box))).toEqual(['KBBB']);
 });
 
 test.each([

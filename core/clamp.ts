@@ -1,0 +1,3 @@
+/** `low` wins where the two cross. */
+export const clamp = (value: number, low: number, high: number) =>
+  Math.max(low, Math.min(high, value));
