@@ -126,3 +126,7 @@ export function formatValue(
   if (unit.startsWith('°')) return `${figure}°`;
   return unit === '%' ? `${figure}%` : `${figure} ${unit}`;
 }
+
+/** With tenths under a mile, so that nothing is "0 mi" away. */
+export const formatDistance = (miles: number, units: Units) =>
+  formatValue('distance', miles, units, { decimals: miles < 1 ? 1 : 0 });

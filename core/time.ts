@@ -7,6 +7,7 @@ import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-ran
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const DAY_MIN = 24 * 60;
 
 /** A calendar date, as YYYY-MM-DD. */
 export type IsoDate = string;
@@ -33,6 +34,12 @@ export const startOfHour = (time: number) => Math.floor(time / HOUR_MS) * HOUR_M
 
 export const addDays = (date: IsoDate, days: number): IsoDate =>
   new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
+
+export const nextMidnight = (time: number, zone: string) =>
+  instantAt(addDays(localDate(time, zone), 1), zone);
+
+export const minutesToMidnight = (time: number, zone: string) =>
+  (nextMidnight(time, zone) - time) / MINUTE_MS;
 
 export const daysBetween = (from: IsoDate, to: IsoDate) =>
   (Date.parse(to) - Date.parse(from)) / DAY_MS;

@@ -11,10 +11,11 @@ import {
 import { fetchAirports, fetchMetars, fetchTafs } from '../sources/awc';
 import { SourceError } from '../sources/request';
 import type { Resource } from '../storage/cache';
+import { DAY_MIN } from '../time';
 import type { Station, Taf } from './types';
 
 const REPORTS_TTL_MIN = 10;
-const AIRPORTS_TTL_MIN = 24 * 60;
+const AIRPORTS_TTL_MIN = DAY_MIN;
 
 const STATIONS_SHOWN = 5;
 /** More than are shown, since some listed airports are silent. */

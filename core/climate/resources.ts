@@ -10,7 +10,7 @@ import { fetchNeighbors, fetchThreads, type Neighbor } from '../sources/acis/sta
 import { fetchForecast } from '../sources/nws/forecast';
 import type { Resource } from '../storage/cache';
 import { fileShelf } from '../storage/fileShelf';
-import { addDays, instantAt, localDate, MINUTE_MS } from '../time';
+import { DAY_MIN, localDate, minutesToMidnight } from '../time';
 import { dayOf } from './calendar';
 import type { RecentDays } from './history';
 import type { PublishedNormals } from './normals';
@@ -18,7 +18,6 @@ import { MISSING } from './record';
 import { decodeRecord, encodeRecord, type StoredRecord } from './recordFile';
 import { isUsable, stationsAround, type Station } from './stations';
 
-const DAY_MIN = 24 * 60;
 const LIST_TTL_MIN = 30 * DAY_MIN;
 const TRY_AGAIN_MIN = 5;
 export const RECORD_TTL_MIN = 90 * DAY_MIN;
@@ -89,8 +88,7 @@ export const recentDaysResource = (stationId: string, zone: string): Resource<Re
   ttlMin({ firstDay, high }, fetchedAt) {
     const today = localDate(fetchedAt, zone);
     const hasYesterday = (high[dayOf(today) - 1 - firstDay] ?? MISSING) !== MISSING;
-    const untilMidnight = (instantAt(addDays(today, 1), zone) - fetchedAt) / MINUTE_MS;
-    return Math.min(untilMidnight, hasYesterday ? DAY_MIN : 60);
+    return Math.min(minutesToMidnight(fetchedAt, zone), hasYesterday ? DAY_MIN : 60);
   },
   load: (context) => fetchRecentDays(context, stationId, localDate(context.services.now(), zone)),
 });

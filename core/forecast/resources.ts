@@ -5,12 +5,13 @@ import { fetchObservation, fetchStations } from '../sources/nws/observations';
 import { lookUpPoint } from '../sources/nws/points';
 import { isNotFound, SourceError } from '../sources/request';
 import type { CacheEntry, LoadContext, Resource } from '../storage/cache';
+import { DAY_MIN } from '../time';
 import { isRecent } from './current';
 import type { Forecast, NearbyStation, Observation, PointLookup, PointMeta } from './types';
 
 export const FORECAST_TTL_MIN = 30;
 const OBSERVATIONS_TTL_MIN = 10;
-const ADDRESS_TTL_MIN = 24 * 60;
+const ADDRESS_TTL_MIN = DAY_MIN;
 
 const STATIONS_TO_TRY = 3;
 /** Beyond this, the forecast for the hour describes a place better than a report does. */

@@ -1,6 +1,6 @@
 /** Where a pressed spot is, in words. */
 import { compassPoint, milesBetween, nearest, toDegrees } from '../geo';
-import { formatValue, type Units } from '../quantities';
+import { formatDistance, type Units } from '../quantities';
 import { allowanceAt } from './geography';
 import type { StateAtlas } from './modelResources';
 import { distanceToEdge } from './plane';
@@ -26,5 +26,5 @@ export function nameSpot({ towns, model }: StateAtlas, point: StagePoint, units:
   if (miles < IN_TOWN_MILES) return town.name;
   const from = toStage(model.stage, town);
   const direction = compassPoint(toDegrees(Math.atan2(point.x - from.x, from.y - point.y)));
-  return `${formatValue('distance', miles, units)} ${direction} of ${town.name}`;
+  return `${formatDistance(miles, units)} ${direction} of ${town.name}`;
 }

@@ -3,7 +3,7 @@ import { nearbyStationsResource } from '../forecast/resources';
 import { placeKey, type Place } from '../places/place';
 import { fetchObservedDays } from '../sources/mesonet';
 import type { Resource } from '../storage/cache';
-import { addDays, instantAt, localDate, MINUTE_MS } from '../time';
+import { localDate, minutesToMidnight } from '../time';
 import { saveObservedDays } from './save';
 import { scoredDates } from './sheets';
 import type { ScoreStation } from './types';
@@ -13,10 +13,6 @@ const AIRPORTS_TO_TRY = 3;
 const FARTHEST_AIRPORT_MILES = 75;
 /** The weather service also lists road and hobby stations, which have ids of other lengths. */
 const AIRPORT_ID = /^[KPTN][A-Z0-9]{3}$/;
-
-function minutesToMidnight(time: number, zone: string): number {
-  return (instantAt(addDays(localDate(time, zone), 1), zone) - time) / MINUTE_MS;
-}
 
 /** The values go on the place's sheet. The cache holds only which station answered, if any did. */
 export const observedWeekResource = (place: Place): Resource<ScoreStation | null> => ({

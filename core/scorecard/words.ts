@@ -1,6 +1,7 @@
 /** The scorecard's figures as they are shown and spoken. */
-import { DASH, formatValue, type QuantityId, type Units } from '../quantities';
+import { DASH, formatDistance, formatValue, type QuantityId, type Units } from '../quantities';
 import { addDays, formatDate, type IsoDate } from '../time';
+import { countText } from '../wording';
 import type { ScoreRow, ScoreTable } from './score';
 import type { Scored, ScoreStation } from './types';
 
@@ -10,8 +11,6 @@ export const SCORED_QUANTITIES: Record<Scored, { value: QuantityId; error: Quant
   low: { value: 'low', error: 'tempDifference' },
   precip: { value: 'qpf', error: 'qpf' },
 };
-
-const countDays = (count: number) => `${count} ${count === 1 ? 'day' : 'days'}`;
 
 export function rowWords(row: ScoreRow, scored: Scored, units: Units) {
   const quantity = SCORED_QUANTITIES[scored];
@@ -24,7 +23,7 @@ export function rowWords(row: ScoreRow, scored: Scored, units: Units) {
       : formatValue(quantity.value, row.observed, units, { decimals }),
     error: formatValue(quantity.error, row.error, units, { decimals, signed: true }),
   };
-  const lead = row.daysAhead === null ? 'None saved' : `${countDays(row.daysAhead)} ahead`;
+  const lead = row.daysAhead === null ? 'None saved' : `${countText(row.daysAhead, 'day')} ahead`;
   const said = (figure: string) => (figure === DASH ? 'missing' : figure);
   const spoken = [
     formatDate(row.date, 'dddd, MMMM D'),
@@ -41,13 +40,12 @@ export function meanWords({ scored, meanAbsoluteError, daysCounted }: ScoreTable
   const decimals = scored === 'precip' ? undefined : 1;
   return {
     figure: formatValue(SCORED_QUANTITIES[scored].error, meanAbsoluteError, units, { decimals }),
-    basis: daysCounted === 0 ? 'No days yet' : `Over ${countDays(daysCounted)}`,
+    basis: daysCounted === 0 ? 'No days yet' : `Over ${countText(daysCounted, 'day')}`,
   };
 }
 
 export function stationWords({ id, name, miles }: ScoreStation, units: Units): string {
-  const distance = formatValue('distance', miles, units, { decimals: miles < 1 ? 1 : 0 });
-  return `Observed ${distance} away, at ${name}\u00A0(${id})`;
+  return `Observed ${formatDistance(miles, units)} away, at ${name}\u00A0(${id})`;
 }
 
 export function waitingWords(firstDate: IsoDate, today: IsoDate) {

@@ -4,7 +4,7 @@ import { placeKey, type Place } from '../places/place';
 import { STATE_NAMES } from '../places/states';
 import type { DataServices } from '../services';
 import { terrainProvider } from '../sources/terrain';
-import { addDays, formatStamp, instantAt, localDate } from '../time';
+import { formatStamp, nextMidnight } from '../time';
 import type { MapPicture } from './radarResources';
 import type { Card, Timeline } from './types';
 
@@ -16,10 +16,9 @@ export function mapCards(
 ): Timeline<Card<'StateMap'>> {
   const { id, name, stateCode, timeZone: zone } = place;
   const now = services.now();
-  const midnight = instantAt(addDays(localDate(now, zone), 1), zone);
   const provider = terrainProvider(services);
   const pin = pins[placeKey(place)];
-  return [now, midnight].map((from) => ({
+  return [now, nextMidnight(now, zone)].map((from) => ({
     from,
     shown: {
       id,

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { formatNumber, formatValue, QUANTITIES } from '../../core/quantities';
+import { formatDistance, formatNumber, formatValue, QUANTITIES } from '../../core/quantities';
 import { formatAge, MINUTE_MS } from '../../core/time';
 
 test.each([
@@ -16,6 +16,10 @@ test.each([
   ['elevation', 5280, '5,280 ft', '1,609 m'],
 ])('%s of %s reads %s, or %s in metric', (id, value, us, metric) => {
   expect([formatValue(id, value, 'us'), formatValue(id, value, 'metric')]).toEqual([us, metric]);
+});
+
+test('a distance has tenths only under a mile', () => {
+  expect([0.4, 3.4].map((miles) => formatDistance(miles, 'us'))).toEqual(['0.4 mi', '3 mi']);
 });
 
 test('no figure is a negative zero', () => {

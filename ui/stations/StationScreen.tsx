@@ -4,7 +4,7 @@ import { decodeMetar } from '../../core/aviation/metar';
 import { decodeTaf } from '../../core/aviation/taf';
 import type { Taf } from '../../core/aviation/types';
 import type { Place } from '../../core/places/place';
-import { formatValue } from '../../core/quantities';
+import { formatDistance } from '../../core/quantities';
 import { useIsOnline } from '../../state/services';
 import { useStations } from '../../state/stations';
 import { useUnits } from '../../state/userData';
@@ -30,9 +30,7 @@ export default function StationScreen({ place }: { place: Place }) {
   return (
     <PushedPage
       title={station?.name ?? 'Station'}
-      subtitle={
-        station && `${id} · ${formatValue('distance', station.miles, units)} from ${place.name}`
-      }
+      subtitle={station && `${id} · ${formatDistance(station.miles, units)} from ${place.name}`}
       onRefresh={refresh}
     >
       <FreshnessNotice view={stations} zone={zone} />

@@ -1,7 +1,7 @@
 /** The five nearest airports that are reporting. */
 import { router } from 'expo-router';
 import type { Place } from '../../core/places/place';
-import { formatValue } from '../../core/quantities';
+import { formatDistance } from '../../core/quantities';
 import { formatAge } from '../../core/time';
 import { useNow } from '../../state/clock';
 import { useStations } from '../../state/stations';
@@ -28,7 +28,7 @@ export default function StationsScreen({ place }: { place: Place }) {
                 testID="station-row"
                 icon="airport"
                 label={name}
-                hint={`${id} · ${formatValue('distance', miles, units)} away · ${formatAge(metar.time, now)}`}
+                hint={`${id} · ${formatDistance(miles, units)} away · ${formatAge(metar.time, now)}`}
                 onPress={() => router.navigate(`/nerd/stations/${id}`)}
               />
             ))}

@@ -1,12 +1,12 @@
 /** The sentences about a month, a year or a season. */
 import { maxIndex, minIndex } from 'd3-array';
 import { formatNumber, type Units } from '../../quantities';
+import { countText } from '../../wording';
 import { AMOUNT_STARTS, type Accumulation } from '../accumulation';
 import type { Comparison, Period } from '../periods';
 import { TRACE } from '../record';
 import type { DegreeDaySeason, TypicalMonth } from '../sections/year';
 import {
-  countText,
   gapText,
   monthName,
   normalWord,

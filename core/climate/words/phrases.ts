@@ -1,6 +1,7 @@
 /** The pieces that Climate's sentences are made of. */
 import { formatValue, type QuantityId, type Units } from '../../quantities';
 import { formatDate } from '../../time';
+import { countText, ordinal } from '../../wording';
 import { dateOf, firstOf, JANUARY, LEAP_YEAR, yearOf, type Day, type Span } from '../calendar';
 import type { Normals } from '../normals';
 import type { End, Extreme, Rank } from '../ranks';
@@ -36,8 +37,6 @@ export const dayText = (day: Day, pattern = 'MMM D, YYYY') => formatDate(dateOf(
 export const monthName = (month: number, pattern = 'MMMM') =>
   dayText(firstOf(LEAP_YEAR, month), pattern);
 export const yearsText = ({ from, to }: Span) => (from === to ? `${from}` : `${from}–${to}`);
-export const countText = (count: number, noun: string) =>
-  `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 /** "2019", or "2019–20" for a season that runs across New Year. */
 export const seasonText = (year: number, startMonth: number) =>
@@ -57,11 +56,6 @@ export function valueText(measure: Measure, value: number | null, units: Units):
   return formatValue(QUANTITY_OF[measure], value, units, {
     decimals: measure === 'mean' ? 1 : undefined,
   });
-}
-
-function ordinal(place: number): string {
-  const isTeen = Math.floor(place / 10) % 10 === 1;
-  return `${place}${(!isTeen && ['st', 'nd', 'rd'][(place % 10) - 1]) || 'th'}`;
 }
 
 export function superlative(measure: Measure, end: End, value: number | null = null): string {

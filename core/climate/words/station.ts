@@ -1,13 +1,14 @@
 /** How a station is described, and what a reader should know before trusting it. */
-import { formatValue, type Units } from '../../quantities';
+import { formatDistance, formatValue, type Units } from '../../quantities';
+import { countText } from '../../wording';
 import { dayOf, yearOf, type Day } from '../calendar';
 import type { History } from '../history';
 import { MIN_BASELINE_YEARS, NORMAL_YEARS } from '../normals';
 import { ALIKE_WITHIN, LONG_RECORD_YEARS, SILENT_DAYS, type NearbyStation } from '../stations';
-import { countText, dayText, sentences, yearsText } from './phrases';
+import { dayText, sentences, yearsText } from './phrases';
 
 function whereText({ miles, rise }: NearbyStation, units: Units): string {
-  const away = `${formatValue('distance', miles, units, { decimals: miles < 1 ? 1 : 0 })} away`;
+  const away = `${formatDistance(miles, units)} away`;
   if (rise === null || Math.abs(rise) <= ALIKE_WITHIN.feet) return away;
   return `${away}, ${formatValue('elevation', Math.abs(rise), units)} ${rise > 0 ? 'higher' : 'lower'}`;
 }

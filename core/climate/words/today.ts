@@ -1,14 +1,13 @@
 /** The sentences of the Today section. */
 import { extent, mean, sort } from 'd3-array';
 import type { Units } from '../../quantities';
-import { capitalize } from '../../wording';
+import { capitalize, countText } from '../../wording';
 import { HOT } from '../dayKinds';
 import type { Since, Streak } from '../notable';
 import { signOf, valuesOf, type Dated } from '../ranks';
 import { isAmount, TRACE, type Element } from '../record';
 import type { RecordInReach, TodayFigures } from '../sections/today';
 import {
-  countText,
   dayText,
   departureText,
   normalWord,

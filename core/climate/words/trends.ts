@@ -1,11 +1,11 @@
 /** The sentences of the Trends section. */
 import { formatValue, type Units } from '../../quantities';
-import { listWords } from '../../wording';
+import { countText, listWords } from '../../wording';
 import { extremeOf, type End } from '../ranks';
 import type { CountedKind, YearlySeries } from '../sections/trends';
 import { toTenths } from '../summary';
 import { MIN_TREND_YEARS, TREND_START_YEAR } from '../trend';
-import { countText, sentences, superlative, type Headline } from './phrases';
+import { sentences, superlative, type Headline } from './phrases';
 import { kindRule } from './records';
 
 export function trendHeadline({ trend }: YearlySeries, units: Units): Headline {

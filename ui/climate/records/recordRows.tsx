@@ -1,8 +1,9 @@
 /** The rows of the record book. Each opens the day, month or year of its record. */
 import { JANUARY, JULY, lengthOf } from '../../../core/climate/calendar';
 import type { RecordEntry, Spell } from '../../../core/climate/sections/records';
-import { countText, dayText, seasonText } from '../../../core/climate/words/phrases';
+import { dayText, seasonText } from '../../../core/climate/words/phrases';
 import { entryLabel, runText, spellLabel, tiedText } from '../../../core/climate/words/records';
+import { countText } from '../../../core/wording';
 import { Icon } from '../../Icon';
 import { ListRow } from '../../rows';
 import { Text } from '../../Text';

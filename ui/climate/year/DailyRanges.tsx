@@ -2,8 +2,8 @@
 import { valueAxis } from '../../../core/chart/axis';
 import { seasonAxis } from '../../../core/climate/axes';
 import type { YearFigures } from '../../../core/climate/sections/year';
-import { countText, dayText, normalWord } from '../../../core/climate/words/phrases';
-import { capitalize } from '../../../core/wording';
+import { dayText, normalWord } from '../../../core/climate/words/phrases';
+import { capitalize, countText } from '../../../core/wording';
 import { Chart } from '../../chart/Chart';
 import { Band, Bars, Dots } from '../../chart/marks';
 import { useClimate } from '../context';
