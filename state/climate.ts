@@ -3,11 +3,11 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { buildHistory, type History } from '../core/climate/history';
 import {
+  climateStationsResource,
   normalsResource,
   recentDaysResource,
   RECORD_TTL_MIN,
   stationForecastResource,
-  stationsResource,
   storedRecordResource,
   wholeRecordResource,
 } from '../core/climate/resources';
@@ -48,9 +48,9 @@ export function useSliced<T extends object>(
   return data ?? null;
 }
 
-export function useStations(place: Place) {
+export function useClimateStations(place: Place) {
   const services = useServices();
-  const list = useResource(stationsResource(place));
+  const list = useResource(climateStationsResource(place));
   const elevation = useResource(forecastResource(place)).entry?.body.elevation ?? null;
   const listed = list.entry?.body.stations;
   const nearby = useMemo(
@@ -75,7 +75,7 @@ export function useStations(place: Place) {
   };
 }
 
-export type Stations = ReturnType<typeof useStations>;
+export type ClimateStations = ReturnType<typeof useClimateStations>;
 
 export interface KeyedHistory extends History {
   /** Names what it was built from, for the keys of its figures. */

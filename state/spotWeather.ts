@@ -3,26 +3,28 @@ import { useQueries } from '@tanstack/react-query';
 import { toLatLon, type StagePoint } from '../core/map/stage';
 import type { StateModel } from '../core/map/stateModel';
 import { spotWeather } from '../core/map/weather/spot';
-import { hasForecastGrid, stateForecast } from '../core/map/weather/stateForecast';
+import { hasForecastGrid, stateForecastResource } from '../core/map/weather/stateForecast';
 import type { Moment } from '../core/map/weather/timeline';
 import type { Units } from '../core/quantities';
 import { rainRateAt } from '../core/radar/echo';
-import { rainEchoes } from '../core/radar/frames';
+import { rainEchoesResource } from '../core/radar/frames';
 import { cacheOf } from '../core/storage/cache';
+import { useRainSources } from './map/rainSources';
 import { useResource } from './resource';
 import { useServices } from './services';
-import { useRainSources } from './map/rainSources';
 
 export function useSpotWeather(model: StateModel, spot: StagePoint, moment: Moment, units: Units) {
   const cache = cacheOf(useServices());
-  const forecast = useResource(stateForecast(model.code), { enabled: hasForecastGrid(model.code) });
+  const forecast = useResource(stateForecastResource(model.code), {
+    enabled: hasForecastGrid(model.code),
+  });
   const isModeled = moment.kind === 'forecast';
   const { area, frameAt, whyNoFrame } = useRainSources(model.code, {
     radar: !isModeled,
     model: isModeled,
   });
   const frame = frameAt(moment);
-  const pictures = area && frame ? [rainEchoes(area, frame)] : [];
+  const pictures = area && frame ? [rainEchoesResource(area, frame)] : [];
   const [echoes] = useQueries({ queries: pictures.map((picture) => cache.queryOptions(picture)) });
 
   const point = toLatLon(model.stage, spot);

@@ -1,10 +1,10 @@
 /** The nearest reporting airports. Their forecasts load with the list, and fail alone. */
-import { stationsResource, tafsResource } from '../core/aviation/resources';
+import { metarsResource, tafsResource } from '../core/aviation/resources';
 import type { Place } from '../core/places/place';
 import { useResource } from './resource';
 
 export function useStations(place: Place) {
-  const stations = useResource(stationsResource(place));
+  const stations = useResource(metarsResource(place));
   const found = stations.entry?.body;
   const tafs = useResource(tafsResource(found ?? []), { enabled: found !== undefined });
   return {

@@ -12,7 +12,7 @@ import { fetchAirports, fetchMetars, fetchTafs } from '../sources/awc';
 import { SourceError } from '../sources/request';
 import type { Resource } from '../storage/cache';
 import { DAY_MIN } from '../time';
-import type { Station, Taf } from './types';
+import type { ReportingAirport, Taf } from './types';
 
 const REPORTS_TTL_MIN = 10;
 const AIRPORTS_TTL_MIN = DAY_MIN;
@@ -38,7 +38,7 @@ function boxesAround({ lat, lon }: LatLon, miles: number): Bounds[] {
 export const airportsResource = (
   point: LatLon,
   reach: number,
-): Resource<Omit<Station, 'metar'>[]> => ({
+): Resource<Omit<ReportingAirport, 'metar'>[]> => ({
   key: `airports/${pointKey(point)}/${reach}`,
   ttlMin: (airports) => (airports.length > 0 ? AIRPORTS_TTL_MIN : REPORTS_TTL_MIN),
   async load(context) {
@@ -51,12 +51,12 @@ export const airportsResource = (
   },
 });
 
-export const stationsResource = (point: LatLon): Resource<Station[]> => ({
+export const metarsResource = (point: LatLon): Resource<ReportingAirport[]> => ({
   key: `metars/${pointKey(point)}`,
   ttlMin: REPORTS_TTL_MIN,
   async load(context) {
     const asked: string[] = [];
-    const stations: Station[] = [];
+    const stations: ReportingAirport[] = [];
     for (const reach of SEARCH_MILES) {
       const { body: airports } = await context.cache.get(airportsResource(point, reach));
       const next = airports.filter(({ id }) => !asked.includes(id)).slice(0, ASKED_AT_ONCE);
@@ -75,7 +75,7 @@ export const stationsResource = (point: LatLon): Resource<Station[]> => ({
 });
 
 /** One request serves the whole list. Most small airports have no TAF, and are left out. */
-export function tafsResource(stations: Station[]): Resource<Taf[]> {
+export function tafsResource(stations: ReportingAirport[]): Resource<Taf[]> {
   const ids = stations.map(({ id }) => id);
   return {
     key: `tafs/${ids.join()}`,

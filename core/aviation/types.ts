@@ -19,7 +19,7 @@ export interface Taf extends CodedReport {
   isAmended: boolean;
 }
 
-export interface Station extends Airport {
+export interface ReportingAirport extends Airport {
   miles: number;
   metar: CodedReport;
 }

@@ -34,7 +34,7 @@ export function layOut(x: Axis, y: Axis, width: number, height: number): Plot {
 }
 
 /** The labels under a plot, moved in from its edges and thinned evenly until none touch. */
-export function placeLabels(ticks: Tick[], plot: Plot): Tick[] {
+export function placeTicks(ticks: Tick[], plot: Plot): Tick[] {
   const half = ({ label }: Tick) => labelWidth(label) / 2;
   const placed = ticks.map((tick) => ({
     label: tick.label,

@@ -9,14 +9,14 @@ import { valueOn, type Element } from './record';
 import { MAY_MISS_SHARE } from './summary';
 
 /** A forecast or a report. */
-export interface Reading {
+export interface DayReading {
   element: Element;
   day: Day;
   value: number;
   isForecast: boolean;
 }
 
-export interface Since extends Reading {
+export interface Since extends DayReading {
   end: End;
   /** The last day that went as far, or null if none on record has. */
   since: Day | null;
@@ -39,7 +39,7 @@ export interface Streak {
 /** Null when that was not long ago, or when gaps could hide a later day. */
 export function* sinceWhen(
   { record }: History,
-  reading: Reading,
+  reading: DayReading,
   end: End,
 ): SlicedWork<Since | null> {
   const sign = signOf(end);

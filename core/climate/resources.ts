@@ -16,7 +16,7 @@ import type { RecentDays } from './history';
 import type { PublishedNormals } from './normals';
 import { MISSING } from './record';
 import { decodeRecord, encodeRecord, type StoredRecord } from './recordFile';
-import { isUsable, stationsAround, type Station } from './stations';
+import { isUsable, stationsAround, type ClimateStation } from './stations';
 
 const LIST_TTL_MIN = 30 * DAY_MIN;
 const TRY_AGAIN_MIN = 5;
@@ -50,19 +50,23 @@ const neighborsResource = (center: LatLon, zone: string): Resource<Neighbor[]> =
   },
 });
 
-const threadsResource = (center: LatLon, zone: string, hosts: Neighbor[]): Resource<Station[]> => ({
+const threadsResource = (
+  center: LatLon,
+  zone: string,
+  hosts: Neighbor[],
+): Resource<ClimateStation[]> => ({
   key: `climateThreads/${pointKey(center)}`,
   ttlMin: LIST_TTL_MIN,
   load: (context) => fetchThreads(context, hosts, localDate(context.services.now(), zone)),
 });
 
 interface StationList {
-  stations: Station[];
+  stations: ClimateStation[];
   /** Some are missing, so they are soon asked for again. */
   isPartial: boolean;
 }
 
-export function stationsResource(place: Place): Resource<StationList> {
+export function climateStationsResource(place: Place): Resource<StationList> {
   const center = { lat: Number(place.lat.toFixed(1)), lon: Number(place.lon.toFixed(1)) };
   const zone = place.timeZone;
   return {
@@ -130,7 +134,7 @@ export const wholeRecordResource = (stationId: string): Resource<StoredRecord> =
   },
 });
 
-export const stationForecastResource = (station: Station): Resource<Forecast> => ({
+export const stationForecastResource = (station: ClimateStation): Resource<Forecast> => ({
   key: `climateForecast/${station.id}`,
   ttlMin: FORECAST_TTL_MIN,
   load: (context) =>

@@ -4,7 +4,7 @@ import { milesBetween, type LatLon } from '../geo';
 import { KM_PER_MILE, METERS_PER_FOOT } from '../quantities';
 import { daysBetween, type IsoDate } from '../time';
 
-export interface Station extends LatLon {
+export interface ClimateStation extends LatLon {
   /** ACIS's uid, or else a sid with its type, such as "NYCthr 9". */
   id: string;
   name: string;
@@ -17,7 +17,7 @@ export interface Station extends LatLon {
   silentDays: number;
 }
 
-export interface NearbyStation extends Station {
+export interface NearbyStation extends ClimateStation {
   miles: number;
   /** Feet above the place, when both heights are known. */
   rise: number | null;
@@ -34,7 +34,7 @@ const OFFERED = { threads: 6, long: 10, any: 5 };
 
 /** Nearest first. */
 export function stationsAround(
-  stations: Station[],
+  stations: ClimateStation[],
   place: LatLon,
   elevation: number | null,
 ): NearbyStation[] {

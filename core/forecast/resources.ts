@@ -7,7 +7,7 @@ import { isNotFound, SourceError } from '../sources/request';
 import type { CacheEntry, LoadContext, Resource } from '../storage/cache';
 import { DAY_MIN } from '../time';
 import { isRecent } from './current';
-import type { Forecast, NearbyStation, Observation, PointLookup, PointMeta } from './types';
+import type { Forecast, Observation, ObservingStation, PointLookup, PointMeta } from './types';
 
 export const FORECAST_TTL_MIN = 30;
 const OBSERVATIONS_TTL_MIN = 10;
@@ -73,8 +73,8 @@ export const hourlyResource = (place: PlacePoint): Resource<Forecast> => ({
   load: (context) => loadPeriods(context, place, 'hourlyUrl'),
 });
 
-export const nearbyStationsResource = (place: PlacePoint): Resource<NearbyStation[]> => ({
-  key: `nearbyStations/${placeKey(place)}`,
+export const observingStationsResource = (place: PlacePoint): Resource<ObservingStation[]> => ({
+  key: `observingStations/${placeKey(place)}`,
   ttlMin: ADDRESS_TTL_MIN,
   load: (context) =>
     withPointMeta(context, place, ({ stationsUrl }) => fetchStations(context, stationsUrl, place)),
@@ -87,7 +87,7 @@ export const observationsResource = (place: PlacePoint): Resource<Observation[]>
   key: `observations/${placeKey(place)}`,
   ttlMin: OBSERVATIONS_TTL_MIN,
   async load(context) {
-    const { body: stations } = await context.cache.get(nearbyStationsResource(place));
+    const { body: stations } = await context.cache.get(observingStationsResource(place));
     const near = stations.filter(({ miles }) => miles <= FARTHEST_STATION_MILES);
     const reports: Observation[] = [];
     let failure: unknown;

@@ -4,7 +4,7 @@ import { chanceOf } from './condition';
 import { notOver } from './current';
 import type { ForecastPeriod, WeatherAtHand } from './types';
 
-export interface Span {
+export interface PeriodSpan {
   period: ForecastPeriod;
   /** Those that are not over. */
   hours: ForecastPeriod[];
@@ -15,7 +15,10 @@ export interface Span {
   wettest: ForecastPeriod;
 }
 
-export function spanOf(period: ForecastPeriod, { hours: allHours, now }: WeatherAtHand): Span {
+export function spanOf(
+  period: ForecastPeriod,
+  { hours: allHours, now }: WeatherAtHand,
+): PeriodSpan {
   const within = allHours.filter(({ start, end }) => end > period.start && start < period.end);
   const hours = notOver(within, now);
   // A period's chance is that of its wettest hour, which may be over by now.

@@ -51,7 +51,7 @@ export interface Forecast {
   periods: ForecastPeriod[];
 }
 
-export interface NearbyStation {
+export interface ObservingStation {
   id: string;
   name: string;
   /** Null where the list gives no county. */

@@ -1,7 +1,7 @@
 /** Where the time bar's steps lie, as shares of its length. */
 import { minIndex } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
-import { labelWidth } from './townLabels';
+import { mapLabelWidth } from './townLabels';
 import type { TimeStep } from './weather/timeline';
 
 type Steps = readonly Pick<TimeStep, 'offsetMin'>[];
@@ -20,9 +20,9 @@ export function stepLength(steps: Steps, index: number): number {
 
 /** The steps to name between the ends: the last of each kind, where its name has room. */
 export function namedSteps(steps: readonly TimeStep[], width: number, lineHeight: number) {
-  const taken = labelWidth(steps[0]!.offset, lineHeight);
+  const taken = mapLabelWidth(steps[0]!.offset, lineHeight);
   return steps.slice(0, -1).filter(({ kind, offsetMin, offset }, i) => {
-    const left = shareOfTrack(offsetMin) * width - labelWidth(offset, lineHeight) / 2;
+    const left = shareOfTrack(offsetMin) * width - mapLabelWidth(offset, lineHeight) / 2;
     return kind !== steps[i + 1]!.kind && left > taken;
   });
 }

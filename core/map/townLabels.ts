@@ -20,7 +20,7 @@ const SUBURB_POINTS = 12;
 const LETTER_WIDTH = 0.44;
 
 /** An estimate, which saves measuring text on every move. */
-export const labelWidth = (text: string, lineHeight: number) =>
+export const mapLabelWidth = (text: string, lineHeight: number) =>
   text.length * LETTER_WIDTH * lineHeight;
 
 /** A point on the drawn land. */
@@ -54,7 +54,7 @@ export interface LabelRoom {
   taken: LabelBox[];
 }
 
-export function placeLabels(landmarks: Landmark[], room: LabelRoom) {
+export function placeTownLabels(landmarks: Landmark[], room: LabelRoom) {
   const { size, insets, lineHeight } = room;
   const view = lens(room.camera, size);
   const labels: (LabelBox & { name: string })[] = [];
@@ -66,7 +66,7 @@ export function placeLabels(landmarks: Landmark[], room: LabelRoom) {
     if (isSuburb) continue;
     larger.push(at);
 
-    const box = { ...at, name, width: labelWidth(name, lineHeight), height: lineHeight };
+    const box = { ...at, name, width: mapLabelWidth(name, lineHeight), height: lineHeight };
     if (at.x < box.width / 2 || at.x > size.width - box.width / 2) continue;
     const crowds = (other: LabelBox) => areClose(box, other);
     if (room.taken.some(crowds) || labels.some(crowds)) continue;

@@ -46,7 +46,7 @@ function pickHistory(listed: readonly number[], newest: number): RadarHistory {
 }
 
 /** A history is cached only once its newest frame is in a file, so it always opens offline. */
-export const radarHistory = (code: StateCode): Resource<RadarHistory> => ({
+export const radarHistoryResource = (code: StateCode): Resource<RadarHistory> => ({
   key: `radar/${code}`,
   ttlMin: RADAR_TTL_MIN,
   async load(context) {
@@ -63,8 +63,8 @@ export const radarHistory = (code: StateCode): Resource<RadarHistory> => ({
   },
 });
 
-export const modelRun: Resource<number> = {
-  key: 'hrrr-run',
+export const modelRunResource: Resource<number> = {
+  key: 'modelRun',
   ttlMin: MODEL_RUN_TTL_MIN,
   load: fetchModelRun,
 };
@@ -78,7 +78,7 @@ export function frameKey({ code }: RadarArea, frame: RainFrame): string {
 
 /** Never watched itself: a watcher that left would cancel a load that others share. */
 const echoesOf = (area: RadarArea, frame: RainFrame): Resource<Echoes> => ({
-  key: `rain-echoes/${frameKey(area, frame)}`,
+  key: `rainEchoes/${frameKey(area, frame)}`,
   ttlMin: Infinity,
   transient: true,
   load: (context) =>
@@ -90,9 +90,9 @@ const echoesOf = (area: RadarArea, frame: RainFrame): Resource<Echoes> => ({
 export const loadEchoes = async ({ cache }: LoadContext, area: RadarArea, frame: RainFrame) =>
   (await cache.get(echoesOf(area, frame))).body;
 
-export const rainEchoes = (area: RadarArea, frame: RainFrame): Resource<Echoes> => ({
+export const rainEchoesResource = (area: RadarArea, frame: RainFrame): Resource<Echoes> => ({
   ...echoesOf(area, frame),
-  key: `watched-echoes/${frameKey(area, frame)}`,
+  key: `watchedEchoes/${frameKey(area, frame)}`,
   load: (context) => loadEchoes(context, area, frame),
 });
 
@@ -141,7 +141,7 @@ const frameShelf = ({ services }: LoadContext, { width, height }: RadarArea) =>
 /** A state has one cache entry for its motion, which is replaced when a newer frame comes. */
 async function loadMotion(context: LoadContext, area: RadarArea, history: RadarHistory) {
   const resource: Resource<{ time: number; motion: Motion }> = {
-    key: `radar-motion/${area.code}`,
+    key: `radarMotion/${area.code}`,
     ttlMin: RADAR_CURRENT_MS / MINUTE_MS,
     async load() {
       const frames = await recentFrames(context, area, history);

@@ -6,7 +6,7 @@ import type { LoadContext } from '../storage/cache';
 import { MINUTE_MS } from '../time';
 import { pixelAt, radarArea } from './area';
 import { rainRateAt } from './echo';
-import { loadEchoes, RADAR_STEP_MIN, radarHistory } from './frames';
+import { loadEchoes, RADAR_STEP_MIN, radarHistoryResource } from './frames';
 
 export interface RainAtTime {
   time: number;
@@ -24,7 +24,7 @@ export async function nextHourRain(
 ): Promise<RainAtTime[] | null> {
   const area = radarArea(place.stateCode);
   if (!area || pixelAt(area, place) === null) return null;
-  const { body: history } = await context.cache.get(radarHistory(area.code));
+  const { body: history } = await context.cache.get(radarHistoryResource(area.code));
   const steps: RainAtTime[] = [];
   for (const minutes of range(0, 61, RADAR_STEP_MIN)) {
     const time = history[0] + minutes * MINUTE_MS;

@@ -1,5 +1,5 @@
 /** Fills in the past week from the nearest airport that the mesonet has figures for. */
-import { nearbyStationsResource } from '../forecast/resources';
+import { observingStationsResource } from '../forecast/resources';
 import { placeKey, type Place } from '../places/place';
 import { fetchObservedDays } from '../sources/mesonet';
 import type { Resource } from '../storage/cache';
@@ -19,7 +19,7 @@ export const observedWeekResource = (place: Place): Resource<ScoreStation | null
   key: `observedWeek/${placeKey(place)}`,
   ttlMin: (_, fetchedAt) => Math.min(TTL_MIN, minutesToMidnight(fetchedAt, place.timeZone)),
   async load(context) {
-    const { body: stations } = await context.cache.get(nearbyStationsResource(place));
+    const { body: stations } = await context.cache.get(observingStationsResource(place));
     const airports = stations
       .filter(({ id, miles }) => AIRPORT_ID.test(id) && miles <= FARTHEST_AIRPORT_MILES)
       .slice(0, AIRPORTS_TO_TRY);

@@ -14,7 +14,7 @@ const PATH = '/xml/sample_products/browser_interface/ndfdXMLclient.php';
 const MAX_REPLY_BYTES = 3_000_000;
 const TIMEOUT_MS = 25_000;
 
-export interface Period {
+interface TimeWindow {
   begin: number;
   end: number;
 }
@@ -86,7 +86,7 @@ const pointSchema = z.object({
   }),
 });
 
-export function* parseForecasts(xml: string, period: Period): SlicedWork<PointForecast[]> {
+export function* parseForecasts(xml: string, period: TimeWindow): SlicedWork<PointForecast[]> {
   if (!xml.trimEnd().endsWith('</dwml>')) throw new Error('The reply is not a whole forecast');
   // Each point's values are parsed apart, since the whole reply at once would block a touch.
   const [head, ...blocks] = xml.split('<parameters ');
@@ -133,7 +133,7 @@ export function* parseForecasts(xml: string, period: Period): SlicedWork<PointFo
 export function fetchPointForecasts(
   context: RequestContext,
   points: readonly LatLon[],
-  period: Period,
+  period: TimeWindow,
 ): Promise<PointForecast[]> {
   // Without the Z, the service reads a time as local.
   const utc = (time: number) => `${new Date(time).toISOString().slice(0, 19)}Z`;

@@ -30,13 +30,13 @@ function rationed<T>(key: string, load: Resource<T>['load']): Resource<T | null>
 
 /** By place key. */
 export const nowcastsResource = (code: StateCode, places: Place[]) =>
-  rationed<Record<string, RainAtTime[] | null>>(`widget-nowcasts/${code}`, async (context) => {
+  rationed<Record<string, RainAtTime[] | null>>(`widgetNowcasts/${code}`, async (context) => {
     const nowcasts = places.map(async (at) => [placeKey(at), await nextHourRain(context, at)]);
     return Object.fromEntries(await Promise.all(nowcasts));
   });
 
 export const pictureResource = (code: StateCode, places: Place[], host: WidgetHost) =>
-  rationed<MapPicture>(`widget-picture/${code}`, async (context) => {
+  rationed<MapPicture>(`widgetPicture/${code}`, async (context) => {
     const { takeMapPicture } = await import('./mapPicture');
     return takeMapPicture(context, host, code, places);
   });

@@ -5,7 +5,7 @@ import { plainWords } from '../../core/places/spelling';
 import { STATE_CODES, type StateCode } from '../../core/places/states';
 import { loadTowns, type Town } from '../../core/places/towns';
 
-export interface Airport extends LatLon {
+export interface SampleAirport extends LatLon {
   /** Four letters, such as "KSPR". */
   id: string;
   name: string;
@@ -33,7 +33,7 @@ function freeId(town: Town, taken: Set<string>): string {
 }
 
 async function placeAirports() {
-  const byId = new Map<string, Airport>();
+  const byId = new Map<string, SampleAirport>();
   const cells = new Set<string>();
   const offices = new Set<string>();
   for (const town of sort(await allTowns(), (town) => -town.population)) {
@@ -42,17 +42,17 @@ async function placeAirports() {
     cells.add(cell);
     const id = freeId(town, offices);
     offices.add(id.slice(1));
-    const name = `${town.name} ${town.population > 50_000 ? 'Regional' : 'Municipal'} Airport`;
+    const name = `${town.name} ${town.population > 50_000 ? 'Regional' : 'Municipal'} SampleAirport`;
     byId.set(id, { id, name, town, lat: town.lat + 0.03, lon: town.lon + 0.03 });
   }
   return byId;
 }
 
-let placed: Promise<Map<string, Airport>> | undefined;
+let placed: Promise<Map<string, SampleAirport>> | undefined;
 
 export const airportsById = () => (placed ??= placeAirports());
 
-export async function airportsNear(point: LatLon, count: number): Promise<Airport[]> {
+export async function airportsNear(point: LatLon, count: number): Promise<SampleAirport[]> {
   const airports = (await airportsById()).values();
   return sort(airports, (airport) => milesBetween(airport, point)).slice(0, count);
 }

@@ -1,13 +1,9 @@
 /** How to read each source for a place, through the resources that screens watch. */
+import { airportsResource, metarsResource, tafsResource } from '../../core/aviation/resources';
 import {
-  airportsResource,
-  stationsResource as metarsResource,
-  tafsResource,
-} from '../../core/aviation/resources';
-import {
+  climateStationsResource,
   normalsResource,
   recentDaysResource,
-  stationsResource as climateStationsResource,
   storedRecordResource,
   wholeRecordResource,
 } from '../../core/climate/resources';
@@ -16,19 +12,27 @@ import { discussionResource } from '../../core/discussion/resource';
 import {
   forecastResource,
   hourlyResource,
-  nearbyStationsResource,
   observationsResource,
+  observingStationsResource,
   pointResource,
 } from '../../core/forecast/resources';
 import type { Forecast } from '../../core/forecast/types';
 import { gridResource } from '../../core/grid/resource';
 import { loadGeography } from '../../core/map/geography';
 import { terrainResource } from '../../core/map/modelResources';
-import { hasForecastGrid, hasLayer, stateForecast } from '../../core/map/weather/stateForecast';
+import {
+  hasForecastGrid,
+  hasLayer,
+  stateForecastResource,
+} from '../../core/map/weather/stateForecast';
 import type { Place } from '../../core/places/place';
 import type { StateCode } from '../../core/places/states';
 import { radarArea } from '../../core/radar/area';
-import { modelRun, radarHistory, rainEchoes } from '../../core/radar/frames';
+import {
+  modelRunResource,
+  radarHistoryResource,
+  rainEchoesResource,
+} from '../../core/radar/frames';
 import { observedWeekResource } from '../../core/scorecard/observed';
 import { scoreSheetsOf, sheetFor } from '../../core/scorecard/sheets';
 import type { DataServices } from '../../core/services';
@@ -88,7 +92,7 @@ export const PROBES: Record<SourceId, Probe> = {
   }),
   stations: probe({
     needs: ['points'],
-    read: (services, place) => body(services, nearbyStationsResource(place)),
+    read: (services, place) => body(services, observingStationsResource(place)),
     lacks: ({ length }) => unless(length, 'stations'),
   }),
   observations: probe({
@@ -129,23 +133,23 @@ export const PROBES: Record<SourceId, Probe> = {
   radar: probe({
     covers: (state) => radarArea(state) !== null,
     async read(services, { stateCode }) {
-      const [time] = await body(services, radarHistory(stateCode));
-      const frame = rainEchoes(radarArea(stateCode)!, { kind: 'past', time });
+      const [time] = await body(services, radarHistoryResource(stateCode));
+      const frame = rainEchoesResource(radarArea(stateCode)!, { kind: 'past', time });
       return { time, echoes: await body(services, frame) };
     },
   }),
   modelRain: probe({
     covers: (state) => radarArea(state)?.region === 'conus',
     async read(services, { stateCode }) {
-      const run = await body(services, modelRun);
+      const run = await body(services, modelRunResource);
       const time = run + MODEL_LEAD_MS;
-      const frame = rainEchoes(radarArea(stateCode)!, { kind: 'forecast', time, run });
+      const frame = rainEchoesResource(radarArea(stateCode)!, { kind: 'forecast', time, run });
       return { time, echoes: await body(services, frame) };
     },
   }),
   mapForecast: probe({
     covers: hasForecastGrid,
-    read: (services, { stateCode }) => body(services, stateForecast(stateCode)),
+    read: (services, { stateCode }) => body(services, stateForecastResource(stateCode)),
     lacks: (forecast) =>
       (['temp', 'cloud', 'wind'] as const).filter((layer) => !hasLayer(forecast, layer)),
   }),

@@ -2,14 +2,14 @@
 import { useQueries } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { StateModel } from '../../core/map/stateModel';
-import { drawnLayer, type DrawnLayer } from '../../core/map/weather/forecastLayers';
+import { drawnLayerResource, type DrawnLayer } from '../../core/map/weather/forecastLayers';
 import type { LayerStatus } from '../../core/map/weather/legends';
 import type { LayerStyle } from '../../core/map/weather/paint';
 import {
   hasForecastGrid,
   hasLayer,
   shownHour,
-  stateForecast,
+  stateForecastResource,
   type ForecastLayer,
 } from '../../core/map/weather/stateForecast';
 import type { Moment } from '../../core/map/weather/timeline';
@@ -32,10 +32,11 @@ export function useForecastLayer(
   { code, model, steps, active }: LayerContext,
 ) {
   const cache = cacheOf(useServices());
-  const source = useResource(stateForecast(code), {
+  const source = useResource(stateForecastResource(code), {
     enabled: isOn && active && hasForecastGrid(code),
   });
-  const resources = isOn && model && source.entry ? [drawnLayer(model, layer, source.entry)] : [];
+  const resources =
+    isOn && model && source.entry ? [drawnLayerResource(model, layer, source.entry)] : [];
   const [drawing] = useQueries({
     queries: resources.map((resource) => ({ ...cache.queryOptions(resource), enabled: active })),
   });

@@ -3,7 +3,7 @@ import { useQueries } from '@tanstack/react-query';
 import { sort } from 'd3-array';
 import type { StateModel } from '../../core/map/stateModel';
 import type { LayerStatus } from '../../core/map/weather/legends';
-import { drawnRain } from '../../core/map/weather/rain';
+import { drawnRainResource } from '../../core/map/weather/rain';
 import { PRESENT_INDEX, type Moment } from '../../core/map/weather/timeline';
 import { cacheOf } from '../../core/storage/cache';
 import { useServices } from '../services';
@@ -24,7 +24,7 @@ export function useRainLayer(
   const loads = steps.flatMap((step, index) => {
     const frame = history && sources.frameAt(step);
     if (!model || !area || !frame) return [];
-    return { index, options: cache.queryOptions(drawnRain(model, area, frame)) };
+    return { index, options: cache.queryOptions(drawnRainResource(model, area, frame)) };
   });
 
   const queue = sort(

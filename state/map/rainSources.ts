@@ -3,7 +3,7 @@ import type { LayerStatus } from '../../core/map/weather/legends';
 import { rainFrameAt, type Moment } from '../../core/map/weather/timeline';
 import type { StateCode } from '../../core/places/states';
 import { radarArea } from '../../core/radar/area';
-import { modelRun, RADAR_CURRENT_MS, radarHistory } from '../../core/radar/frames';
+import { modelRunResource, RADAR_CURRENT_MS, radarHistoryResource } from '../../core/radar/frames';
 import { useNow } from '../clock';
 import { useResource } from '../resource';
 import { useIsOnline } from '../services';
@@ -15,8 +15,8 @@ export function useRainSources(code: StateCode, wanted: { radar: boolean; model:
   const isOnline = useIsOnline();
   const area = radarArea(code);
   const hasModel = area?.region === 'conus';
-  const radar = useResource(radarHistory(code), { enabled: wanted.radar && area !== null });
-  const run = useResource(modelRun, { enabled: wanted.model && hasModel });
+  const radar = useResource(radarHistoryResource(code), { enabled: wanted.radar && area !== null });
+  const run = useResource(modelRunResource, { enabled: wanted.model && hasModel });
 
   // Old frames show only offline, where a banner gives their age.
   const isUsable = radar.entry && (!isOnline || now - radar.entry.body[0] < RADAR_CURRENT_MS);

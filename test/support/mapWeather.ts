@@ -1,12 +1,12 @@
 /** The map's weather loaded whole, without React, for tests and benchmarks. */
 import type { LatLon } from '../../core/geo';
 import type { StateModel } from '../../core/map/stateModel';
-import { drawnLayer } from '../../core/map/weather/forecastLayers';
-import { drawnRain, type DrawnRain } from '../../core/map/weather/rain';
-import { stateForecast, type ForecastLayer } from '../../core/map/weather/stateForecast';
+import { drawnLayerResource } from '../../core/map/weather/forecastLayers';
+import { drawnRainResource, type DrawnRain } from '../../core/map/weather/rain';
+import { stateForecastResource, type ForecastLayer } from '../../core/map/weather/stateForecast';
 import { rainFrameAt, timeSteps } from '../../core/map/weather/timeline';
 import { radarArea } from '../../core/radar/area';
-import { modelRun, radarHistory } from '../../core/radar/frames';
+import { modelRunResource, radarHistoryResource } from '../../core/radar/frames';
 import type { Services } from '../../core/services';
 import { cacheOf, type LoadContext } from '../../core/storage/cache';
 import { forecastXml } from '../../dev/sources/map/ndfd';
@@ -35,17 +35,17 @@ export function forecasting(
 /** In the time bar's order, less the steps that have no frame. */
 export async function loadAllRain({ services, cache }: LoadContext, model: StateModel) {
   const area = radarArea(model.code)!;
-  const history = (await cache.get(radarHistory(model.code))).body;
-  const run = area.region === 'conus' ? (await cache.get(modelRun)).body : null;
+  const history = (await cache.get(radarHistoryResource(model.code))).body;
+  const run = area.region === 'conus' ? (await cache.get(modelRunResource)).body : null;
   const frames: DrawnRain[] = [];
   for (const step of timeSteps(services.now(), history)) {
     const frame = rainFrameAt(step, history, run);
-    if (frame) frames.push((await cache.get(drawnRain(model, area, frame))).body);
+    if (frame) frames.push((await cache.get(drawnRainResource(model, area, frame))).body);
   }
   return frames;
 }
 
 export async function loadLayer({ cache }: LoadContext, model: StateModel, layer: ForecastLayer) {
-  const forecast = await cache.get(stateForecast(model.code));
-  return (await cache.get(drawnLayer(model, layer, forecast))).body;
+  const forecast = await cache.get(stateForecastResource(model.code));
+  return (await cache.get(drawnLayerResource(model, layer, forecast))).body;
 }

@@ -1,7 +1,7 @@
 /** A chart's faint gridlines, and the labels down its side and along its foot. */
 import { G, Path } from 'react-native-svg';
 import type { Axis } from '../../core/chart/axis';
-import { LABEL_GAP, labelWidth, placeLabels } from '../../core/chart/plot';
+import { LABEL_GAP, labelWidth, placeTicks } from '../../core/chart/plot';
 import { useTheme } from '../../theme';
 import { ChartText } from './marks';
 import { usePlot } from './plotContext';
@@ -32,7 +32,7 @@ export function Axes({ x, y }: { x: Axis; y: Axis }) {
           </G>
         );
       })}
-      {placeLabels(x.ticks, plot).map(({ at, label }) => (
+      {placeTicks(x.ticks, plot).map(({ at, label }) => (
         <ChartText key={at} x={at} y={plot.bottom + BASELINES.foot}>
           {label}
         </ChartText>

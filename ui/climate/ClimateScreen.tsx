@@ -1,14 +1,14 @@
 /** Climate and history: finds the place's station, then shows one of five sections about it. */
 import { useState } from 'react';
 import type { Place } from '../../core/places/place';
-import { useStations } from '../../state/climate';
+import { useClimateStations } from '../../state/climate';
 import { PushedPage } from '../Page';
 import { FailureCard, LoadingCard, MessageCard } from '../statusCards';
 import { useLinkedFocus } from './links';
 import { StationPage } from './StationPage';
 
 export default function ClimateScreen({ place }: { place: Place }) {
-  const stations = useStations(place);
+  const stations = useClimateStations(place);
   const [focus, setFocus] = useState(useLinkedFocus());
   const { awaited, station } = stations;
   if (station && !awaited) {

@@ -1,6 +1,6 @@
 /** Shows while the whole record loads. That is one reply of unknown size, so progress is in steps. */
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import type { Station } from '../../core/climate/stations';
+import type { ClimateStation } from '../../core/climate/stations';
 import { RADIUS, SPACE, useTheme } from '../../theme';
 import { Card } from '../Card';
 import { Text } from '../Text';
@@ -8,7 +8,7 @@ import { Text } from '../Text';
 const STEPS = ['station', 'recent days', 'whole record'];
 
 export interface RecordProgressProps {
-  station: Station;
+  station: ClimateStation;
   hasRecentDays: boolean;
 }
 

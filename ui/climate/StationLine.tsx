@@ -5,7 +5,7 @@ import type { Day } from '../../core/climate/calendar';
 import type { History } from '../../core/climate/history';
 import { nextStation, stationsToOffer, type NearbyStation } from '../../core/climate/stations';
 import { recordCaution, stationFacts } from '../../core/climate/words/station';
-import type { Stations } from '../../state/climate';
+import type { ClimateStations } from '../../state/climate';
 import { useUnits } from '../../state/userData';
 import { RADIUS, SPACE, TOUCH_SIZE } from '../../theme';
 import { Icon } from '../Icon';
@@ -17,7 +17,7 @@ import { PickerDialog } from './pickers';
 
 export interface StationLineProps {
   station: NearbyStation;
-  stations: Stations;
+  stations: ClimateStations;
   history: History | null;
   today: Day;
 }
@@ -53,7 +53,7 @@ export function StationLine({ station, stations, history, today }: StationLinePr
         />
       ) : null}
       {isPicking && (
-        <PickerDialog title="Stations nearby" onClose={() => setIsPicking(false)}>
+        <PickerDialog title="ClimateStations nearby" onClose={() => setIsPicking(false)}>
           <View role="radiogroup">
             {stationsToOffer(nearby, station).map((other) => (
               <ListRow

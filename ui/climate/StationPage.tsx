@@ -7,7 +7,7 @@ import { FAR_CAUTION, footnote } from '../../core/climate/words/station';
 import { UNAVAILABLE } from '../../core/freshness';
 import type { Place } from '../../core/places/place';
 import { localDate } from '../../core/time';
-import { useHistory, useStationForecast, type Stations } from '../../state/climate';
+import { useHistory, useStationForecast, type ClimateStations } from '../../state/climate';
 import { useNow } from '../../state/clock';
 import { SPACE } from '../../theme';
 import { FreshnessNotice } from '../freshness';
@@ -29,7 +29,7 @@ import { YearSection } from './year/YearSection';
 export interface StationPageProps {
   place: Place;
   station: NearbyStation;
-  stations: Stations;
+  stations: ClimateStations;
   focus: Focus;
   onFocus(change: Partial<Focus>): void;
 }

@@ -11,7 +11,7 @@ import type { StateAtlas } from '../../core/map/modelResources';
 import type { Camera, ScreenPoint } from '../../core/map/scene';
 import type { StagePoint } from '../../core/map/stage';
 import { surfaceAt } from '../../core/map/stateModel';
-import { landmarkAt, placeLabels, townLandmarks } from '../../core/map/townLabels';
+import { landmarkAt, placeTownLabels, townLandmarks } from '../../core/map/townLabels';
 import type { Observable } from '../../core/observable';
 import { useObservable } from '../../state/userData';
 import { RADIUS, SHADOW, SPACE, useTheme } from '../../theme';
@@ -50,7 +50,7 @@ export function Markers({
   const pinAt = view.toScreen(pin.point, landmarkAt(model, pin.name, pin.point).meters);
   const spotAt = spot && view.toScreen(spot, surfaceAt(model, spot));
   const flagX = pinAt ? flagCenter(pinAt.x, flag.width, size.width) : 0;
-  const labels = placeLabels(landmarks, {
+  const labels = placeTownLabels(landmarks, {
     camera,
     size,
     insets,

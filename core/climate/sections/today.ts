@@ -3,7 +3,7 @@ import type { SlicedWork } from '../../slices';
 import { allIn, type Day } from '../calendar';
 import { inEarlierYears, percentileOn, standingOf, type Standing } from '../dateHistory';
 import type { History } from '../history';
-import { runningStreaks, sinceWhen, type Reading, type Since, type Streak } from '../notable';
+import { runningStreaks, sinceWhen, type DayReading, type Since, type Streak } from '../notable';
 import { lastDays, monthPeriod, yearPeriod, type Period } from '../periods';
 import { signOf, type Dated, type End, type Extreme } from '../ranks';
 import { byElement, TRACE, valueOn, type Element, type Temperature } from '../record';
@@ -87,7 +87,7 @@ const recordsInReach = ({ day, ...standings }: ComingDay): RecordInReach[] =>
 /** At most one for each element: of the forecast, or else of the latest report. */
 function* sincesOf(history: History, expected: (Standing | null)[]): SlicedWork<Since[]> {
   const { record, lastDay } = history;
-  const readings = expected.flatMap((standing): Reading[] =>
+  const readings = expected.flatMap((standing): DayReading[] =>
     standing?.value == null ? [] : [{ ...standing, value: standing.value, isForecast: true }],
   );
   for (const element of ['high', 'low', 'precip'] as const) {
@@ -107,7 +107,7 @@ function* sincesOf(history: History, expected: (Standing | null)[]): SlicedWork<
 export function* todayFigures(
   history: History,
   day: Day,
-  forecast: Reading[],
+  forecast: DayReading[],
 ): SlicedWork<TodayFigures> {
   const { lastDay, isWhole, closesInMorning } = history;
   const filedOn = (element: Element, date: Day) =>

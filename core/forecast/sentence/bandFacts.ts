@@ -1,7 +1,7 @@
 /** The sentence's second step: how warm it is, and the one or two things worth adding. */
 import { ODDS, precipOf, readCondition, type Precip } from '../condition';
 import type { CurrentConditions } from '../current';
-import type { Span } from '../spans';
+import type { PeriodSpan } from '../spans';
 import type { ForecastPeriod } from '../types';
 
 const BANDS = ['freezing', 'cold', 'cool', 'mild', 'warm', 'hot'] as const;
@@ -37,10 +37,10 @@ function bandOf(temp: number | null): Band | null {
 const named = (precip: Precip, hasThunder: boolean): Falling =>
   hasThunder && precip === 'rain' ? 'thunderstorms' : precip;
 
-const mayFall = ({ wettest }: Span) =>
+const mayFall = ({ wettest }: PeriodSpan) =>
   named(precipOf(wettest), readCondition(wettest.shortText).hasThunder);
 
-function qualifierOf(span: Span, { reported, dewpoint }: CurrentConditions): Qualifier {
+function qualifierOf(span: PeriodSpan, { reported, dewpoint }: CurrentConditions): Qualifier {
   if (reported?.precip) return { kind: 'falling', of: named(reported.precip, reported.hasThunder) };
   if (span.chance >= ODDS.chance) return { kind: 'chance', of: mayFall(span) };
   const { murk } = readCondition(span.period.shortText);
@@ -52,7 +52,7 @@ function qualifierOf(span: Span, { reported, dewpoint }: CurrentConditions): Qua
   return { kind: span.chance >= ODDS.slight ? 'mostly dry' : 'dry' };
 }
 
-function chanceNext(next: Span | undefined): BandAddition | null {
+function chanceNext(next: PeriodSpan | undefined): BandAddition | null {
   if (!next || next.chance < ODDS.chance) return null;
   return { kind: 'chanceNext', of: mayFall(next), period: next.period };
 }
@@ -71,14 +71,17 @@ function bandNow(own: Band, { temp }: CurrentConditions): BandAddition | null {
   return band === 'freezing' || isFar ? { kind: 'bandNow', band } : null;
 }
 
-function bandNext(own: Band, next: Span | undefined): BandAddition | null {
+function bandNext(own: Band, next: PeriodSpan | undefined): BandAddition | null {
   const band = next && bandOf(next.temp);
   if (!band || band === own) return null;
   const { period } = next;
   return band === 'freezing' || period.isDaytime ? { kind: 'bandNext', band, period } : null;
 }
 
-export function bandFacts([first, next]: [Span, ...Span[]], current: CurrentConditions): BandFacts {
+export function bandFacts(
+  [first, next]: [PeriodSpan, ...PeriodSpan[]],
+  current: CurrentConditions,
+): BandFacts {
   const band = bandOf(first.temp);
   const contrast = band && (bandNow(band, current) ?? bandNext(band, next));
   return {

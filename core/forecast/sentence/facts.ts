@@ -3,7 +3,7 @@
  * in °F and mph whatever the user's units, so the units never change the verdict.
  */
 import { currentConditions, notOver } from '../current';
-import { spanOf, type Span } from '../spans';
+import { spanOf, type PeriodSpan } from '../spans';
 import type { ForecastPeriod, WeatherAtHand } from '../types';
 import { bandFacts, type BandFacts } from './bandFacts';
 import { wetFacts, type WetFacts } from './wetFacts';
@@ -27,7 +27,7 @@ export interface SentenceFacts {
   zone: string;
 }
 
-function windFacts(spans: Span[]): WindFacts | null {
+function windFacts(spans: PeriodSpan[]): WindFacts | null {
   for (const { strength, fromMph } of WIND_STRENGTHS) {
     const windy = spans.find(({ period: { windSpeed } }) => windSpeed && windSpeed >= fromMph);
     if (windy) return { strength, onlyIn: windy === spans[0] ? null : windy.period };
@@ -42,7 +42,7 @@ export function sentenceFacts(weather: WeatherAtHand): SentenceFacts | null {
     .slice(0, 2)
     .map((period) => spanOf(period, weather));
   if (!first) return null;
-  const spans: [Span, ...Span[]] = [first, ...rest];
+  const spans: [PeriodSpan, ...PeriodSpan[]] = [first, ...rest];
   const current = currentConditions(weather);
   return {
     wet: wetFacts(spans, current.reported?.precip ?? null, now),

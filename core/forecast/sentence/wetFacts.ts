@@ -1,7 +1,7 @@
 /** The sentence's first step: when precipitation is likely, and of what kind. */
 import { HOUR_MS } from '../../time';
 import { chanceOf, ODDS, PRECIP_TYPES, precipOf, readCondition, type Precip } from '../condition';
-import type { Span } from '../spans';
+import type { PeriodSpan } from '../spans';
 import type { ForecastPeriod } from '../types';
 
 export type WetTiming =
@@ -49,7 +49,7 @@ function additionTo(precip: Precip, wetHours: ForecastPeriod[]): WetAddition | n
   return again ? { kind: 'again', time: again.start } : null;
 }
 
-function byPeriod(spans: Span[]): WetFacts | null {
+function byPeriod(spans: PeriodSpan[]): WetFacts | null {
   const [wet, alsoWet] = spans.filter(({ chance }) => chance >= ODDS.likely);
   if (!wet) return null;
   return {
@@ -62,7 +62,7 @@ function byPeriod(spans: Span[]): WetFacts | null {
 }
 
 export function wetFacts(
-  spans: [Span, ...Span[]],
+  spans: [PeriodSpan, ...PeriodSpan[]],
   falling: Precip | null,
   now: number,
 ): WetFacts | null {

@@ -5,7 +5,7 @@ import { gridOver, pointOf, type Grid } from '../grid';
 import { toStage, type Stage, type StagePoint } from '../stage';
 import { elevationAt, type StateModel } from '../stateModel';
 import type { Lattice } from './lattice';
-import type { Field, ForecastHour } from './stateForecast';
+import type { Field, HourFields } from './stateForecast';
 
 /** How fast the standard atmosphere cools with height. */
 export const FAHRENHEIT_PER_FOOT = 3.6 / 1000;
@@ -78,7 +78,7 @@ export function atSeaLevel(model: StateModel, { points }: Lattice, temps: Field)
 }
 
 /** Reads an hour at any spot: °F, percent, mph, and the degrees that the wind blows from. */
-export function forecastReader(model: StateModel, lattice: Lattice, hour: ForecastHour) {
+export function forecastReader(model: StateModel, lattice: Lattice, hour: HourFields) {
   const blendAt = blender(model.stage, lattice);
   const temps = atSeaLevel(model, lattice, hour.temp);
   const known = (value: number) => (Number.isNaN(value) ? null : value);

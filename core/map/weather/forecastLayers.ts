@@ -29,12 +29,12 @@ export interface DrawnLayer {
   span?: TemperatureSpan;
 }
 
-export const drawnLayer = (
+export const drawnLayerResource = (
   model: StateModel,
   layer: ForecastLayer,
   { body: forecast, fetchedAt }: CacheEntry<StateForecast>,
 ): Resource<DrawnLayer> => ({
-  key: `drawn-${layer}/${model.detail}/${model.code}-${fetchedAt}`,
+  key: `drawnLayer/${layer}/${model.detail}/${model.code}-${fetchedAt}`,
   ttlMin: Infinity,
   transient: true,
   async load({ signal }) {

@@ -36,12 +36,12 @@ export interface DrawnRain {
   source: SceneSource;
 }
 
-export const drawnRain = (
+export const drawnRainResource = (
   model: StateModel,
   area: RadarArea,
   frame: RainFrame,
 ): Resource<DrawnRain> => ({
-  key: `drawn-rain/${model.detail}/${frameKey(area, frame)}`,
+  key: `drawnRain/${model.detail}/${frameKey(area, frame)}`,
   ttlMin: Infinity,
   transient: true,
   async load(context) {

@@ -28,10 +28,10 @@ export type ForecastLayer = Exclude<MapLayer, 'radar'>;
 export type Field = (number | null)[];
 
 /** °F, percent and mph. `east` and `north` are the parts of the wind that blow toward each. */
-export type ForecastHour = { time: number } & Record<ForecastLayer | 'east' | 'north', Field>;
+export type HourFields = { time: number } & Record<ForecastLayer | 'east' | 'north', Field>;
 
 export interface StateForecast extends Lattice {
-  hours: ForecastHour[];
+  hours: HourFields[];
 }
 
 export const hasForecastGrid = (code: StateCode) => code !== 'AS';
@@ -39,14 +39,14 @@ export const hasForecastGrid = (code: StateCode) => code !== 'AS';
 const hasValues = (field: Field) => field.some((value) => value !== null);
 
 /** Wind is drawn only with its direction. */
-const canDraw = (hour: ForecastHour | undefined, layer: ForecastLayer) =>
+const canDraw = (hour: HourFields | undefined, layer: ForecastLayer) =>
   hasValues(hour?.[layer === 'wind' ? 'east' : layer] ?? []);
 
 export const hasLayer = ({ hours }: StateForecast, layer: ForecastLayer) =>
   hours.some((hour) => canDraw(hour, layer));
 
-export const stateForecast = (code: StateCode): Resource<StateForecast> => ({
-  key: `state-forecast/${code}`,
+export const stateForecastResource = (code: StateCode): Resource<StateForecast> => ({
+  key: `stateForecast/${code}`,
   ttlMin: TTL_MIN,
   async load(context) {
     const { spacing, points } = await runInTurn(latticeOver(await loadGeography(code)));
@@ -66,7 +66,7 @@ export const stateForecast = (code: StateCode): Resource<StateForecast> => ({
   },
 });
 
-function hourOf(points: readonly PointForecast[], time: number): ForecastHour {
+function hourOf(points: readonly PointForecast[], time: number): HourFields {
   const field = (name: 'temp' | 'cloud' | 'windSpeed' | 'windFrom') =>
     points.map((point) => point[name].find((it) => it.time === time)?.value ?? null);
   const wind = field('windSpeed');

@@ -1,14 +1,14 @@
 /** ACIS's station lists: the thermometers in a box, and the threads that continue at them. */
 import { greatest } from 'd3-array';
 import * as z from 'zod/mini';
-import type { Station } from '../../climate/stations';
+import type { ClimateStation } from '../../climate/stations';
 import { compassDegrees, type Bounds } from '../../geo';
 import { daysBetween, type IsoDate } from '../../time';
 import { capitalize } from '../../wording';
 import type { RequestContext } from '../request';
 import { requestAcis } from './wire';
 
-export interface Neighbor extends Station {
+export interface Neighbor extends ClimateStation {
   /** The ids that a thread hosted here could have. */
   threadIds: string[];
 }
@@ -85,7 +85,7 @@ export async function fetchNeighbors(context: RequestContext, box: Bounds, today
     if (!id || !ll || !dates) return [];
     const threadIds = [...new Set(sids.flatMap(threadIdOf))];
     const site = { lat: ll[1], lon: ll[0], elevation: elev ?? null };
-    const shownName = name ? readableName(name) : `Station ${id}`;
+    const shownName = name ? readableName(name) : `ClimateStation ${id}`;
     return [{ id, name: shownName, isThread: false, threadIds, ...site, ...dates }];
   });
 }
@@ -99,7 +99,7 @@ export async function fetchThreads(context: RequestContext, neighbors: Neighbor[
     meta: 'name,sids,valid_daterange',
   });
   if (found.length === 0) throw new Error('ACIS listed no threads, which can be a passing fault');
-  return found.flatMap((meta): Station[] => {
+  return found.flatMap((meta): ClimateStation[] => {
     const id = meta.sids?.[0] ?? '';
     const hosts = neighbors.filter(({ threadIds }) => threadIds.includes(id.split(' ')[0]!));
     const host = greatest(hosts, ({ lastDate }) => lastDate);

@@ -1,6 +1,6 @@
 /** The stations near a grid cell, and a station's latest report. */
 import * as z from 'zod/mini';
-import type { NearbyStation, Observation } from '../../forecast/types';
+import type { Observation, ObservingStation } from '../../forecast/types';
 import { milesBetween, type LatLon } from '../../geo';
 import type { RequestContext } from '../request';
 import {
@@ -54,7 +54,7 @@ export async function fetchStations(
   context: RequestContext,
   url: string,
   from: LatLon,
-): Promise<NearbyStation[]> {
+): Promise<ObservingStation[]> {
   const { features } = await requestNws(context, url, stationsSchema);
   return features
     .map(({ geometry, properties }) => {

@@ -10,7 +10,7 @@ import { NORMAL_YEARS } from '../../../core/climate/normals';
 import { oncePer } from '../../../core/oncePer';
 import { METERS_PER_FOOT } from '../../../core/quantities';
 import { HOUR_MS, instantAt, localDate } from '../../../core/time';
-import { airportsById, type Airport } from '../../world/airports';
+import { airportsById, type SampleAirport } from '../../world/airports';
 import { groundMeters } from '../../world/heights';
 import { pastDaysAt, SNOW_PER_INCH, type PastDay } from '../../world/pastDays';
 import type { World } from '../../world/weather';
@@ -21,9 +21,9 @@ const POPULATIONS = { thread: 50_000, volunteer: 8000 };
 /** These come from the hourly weather, so that they match the other stand-ins. */
 const DAYS_FROM_WEATHER = 10;
 
-const pastOf = oncePer((airport: Airport) => pastDaysAt(airport));
+const pastOf = oncePer((airport: SampleAirport) => pastDaysAt(airport));
 
-function fromWeather(world: World, airport: Airport, day: Day, closingHour: number): PastDay {
+function fromWeather(world: World, airport: SampleAirport, day: Day, closingHour: number): PastDay {
   const end = instantAt(dateOf(day), zoneAt(airport.lat, airport.lon), closingHour);
   const hours = range(1, 25).map((back) => world.weatherAt(airport, end - back * HOUR_MS));
   const temps = hours.map(({ temp }) => temp);
@@ -36,7 +36,7 @@ function amountCell(inches: number, decimals: number): string {
   return inches > 0 && Number(text) === 0 ? 'T' : text;
 }
 
-function normalsOf(airport: Airport): Cells[] {
+function normalsOf(airport: SampleAirport): Cells[] {
   const meanDay = (days: number[][]) => range(4).map((index) => mean(days, (day) => day[index])!);
   const rough = range(SLOTS).map((slot) =>
     meanDay(allIn(NORMAL_YEARS).map((year) => pastOf(airport)(firstOf(year) + slot))),
@@ -50,7 +50,7 @@ function normalsOf(airport: Airport): Cells[] {
   );
 }
 
-function stationsAt(airport: Airport, index: number, world: World): WireStation[] {
+function stationsAt(airport: SampleAirport, index: number, world: World): WireStation[] {
   const { id, lat, lon, town } = airport;
   const random = alea(id);
   const isVolunteer = town.population < POPULATIONS.volunteer;

@@ -1,6 +1,6 @@
 /** Stands in for the Aviation Weather Center, with the airports that also report to Home. */
 import { HOUR_MS, MINUTE_MS } from '../../../core/time';
-import { airportsById, type Airport } from '../../world/airports';
+import { airportsById, type SampleAirport } from '../../world/airports';
 import { reply, type Answer } from '../reply';
 import { metarText, TAF_HOURS, tafText } from './coding';
 
@@ -9,10 +9,10 @@ const METAR_EVERY_MS = 5 * MINUTE_MS;
 const TAF_EVERY_MS = 6 * HOUR_MS;
 const TAF_LEAD_MS = 40 * MINUTE_MS;
 
-const hasTaf = ({ town }: Airport) => town.population > 50_000;
+const hasTaf = ({ town }: SampleAirport) => town.population > 50_000;
 const rowsReply = (rows: object[]) => (rows.length > 0 ? reply(rows) : reply('', 204));
 
-async function airportsAsked(url: URL): Promise<Airport[]> {
+async function airportsAsked(url: URL): Promise<SampleAirport[]> {
   const airports = await airportsById();
   return (url.searchParams.get('ids') ?? '').split(',').flatMap((id) => airports.get(id) ?? []);
 }

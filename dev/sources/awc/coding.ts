@@ -2,9 +2,9 @@
 import { range } from 'd3-array';
 import { HPA_PER_INHG, MPH_PER_KNOT, toCelsius } from '../../../core/quantities';
 import { formatInstant, HOUR_MS, MINUTE_MS } from '../../../core/time';
-import type { Airport } from '../../world/airports';
+import type { SampleAirport } from '../../world/airports';
 import type { SampleWeather, World } from '../../world/weather';
-import { skyOf } from '../nws/wording';
+import { cloudCoverOf } from '../nws/wording';
 
 export const TAF_HOURS = 24;
 const PERIOD_HOURS = 6;
@@ -31,14 +31,14 @@ function fallGroups({ rainRate, kind }: SampleWeather): string[] {
 }
 
 function cloudGroup({ cloud, temp, dewpoint, rainRate, kind }: SampleWeather, clear: string) {
-  const { code } = skyOf(cloud);
+  const { code } = cloudCoverOf(cloud);
   if (code === 'skc') return clear;
   // Rising air cools to its dew point about 230 feet up for each degree between the two.
   const base = digits((temp - dewpoint) * 2.3 + 4, 3);
   return `${code.toUpperCase()}${base}${rainRate > 0 && kind === 'thunder' ? 'CB' : ''}`;
 }
 
-export function metarText(world: World, airport: Airport, time: number): string {
+export function metarText(world: World, airport: SampleAirport, time: number): string {
   const weather = world.weatherAt(airport, time);
   const { gust, windFrom, pressure, rainRate } = weather;
   const celsius = [weather.temp, weather.dewpoint].map(toCelsius);
@@ -59,7 +59,12 @@ export function metarText(world: World, airport: Airport, time: number): string 
   ].join(' ');
 }
 
-export function tafText(world: World, airport: Airport, issued: number, start: number): string {
+export function tafText(
+  world: World,
+  airport: SampleAirport,
+  issued: number,
+  start: number,
+): string {
   const span = (from: number, hours: number) =>
     `${utc(from, 'DDHH')}/${utc(from + hours * HOUR_MS, 'DDHH')}`;
   const periods = range(0, TAF_HOURS, PERIOD_HOURS).flatMap((hours) => {

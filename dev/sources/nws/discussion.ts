@@ -3,7 +3,7 @@ import { extent, greatest, range } from 'd3-array';
 import { compassWords } from '../../../core/aviation/phrases';
 import { compassPoint } from '../../../core/geo';
 import { formatInstant, HOUR_MS, MINUTE_MS, startOfHour } from '../../../core/time';
-import { airportsById, airportsNear, type Airport } from '../../world/airports';
+import { airportsById, airportsNear, type SampleAirport } from '../../world/airports';
 import type { World } from '../../world/weather';
 import { reply, type Answer } from '../reply';
 import { utcText, zoneOf } from './wire';
@@ -12,7 +12,7 @@ import { FALLS } from './wording';
 const wrap = (text: string, indent = '') =>
   text.replace(/(.{1,64})(?: |$)/g, `$1\n${indent}`).trimEnd();
 
-function dayAhead(world: World, airport: Airport, days: number) {
+function dayAhead(world: World, airport: SampleAirport, days: number) {
   const hours = range(days * 24, (days + 1) * 24).map((ahead) => {
     const time = startOfHour(world.now) + ahead * HOUR_MS;
     return { ...world.weatherAt(airport, time), time };
@@ -34,14 +34,18 @@ function dayAhead(world: World, airport: Airport, days: number) {
   };
 }
 
-function tableRow(world: World, airport: Airport): string {
+function tableRow(world: World, airport: SampleAirport): string {
   const days = [0, 1].map((days) => dayAhead(world, airport, days));
   const cells = (values: number[]) => values.map((value) => String(value).padStart(4)).join('');
   const temps = cells(days.flatMap(({ high, low }) => [high, low]));
   return `${airport.town.name.slice(0, 14).padEnd(15)}${temps} /${cells(days.map(({ pop }) => pop))}`;
 }
 
-async function discussionText(world: World, airport: Airport, issued: number): Promise<string> {
+async function discussionText(
+  world: World,
+  airport: SampleAirport,
+  issued: number,
+): Promise<string> {
   const { id, town } = airport;
   const [first, second] = [dayAhead(world, airport, 0), dayAhead(world, airport, 1)];
   const setup =

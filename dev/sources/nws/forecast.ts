@@ -6,7 +6,7 @@ import { groundMeters } from '../../world/heights';
 import type { SampleWeather, World } from '../../world/weather';
 import { reply, type Answer } from '../reply';
 import { measured, pointOfGridUrl, utcText, zoneOf } from './wire';
-import { describe } from './wording';
+import { wordsAndIcon } from './wording';
 
 type Hour = SampleWeather & { time: number; isDaytime: boolean };
 
@@ -41,7 +41,7 @@ function periodOver(hours: Hour[], zone: string) {
     probabilityOfPrecipitation: measured('percent', pop),
     windSpeed: `${[...new Set([Math.min(...winds), Math.max(...winds)])].join(' to ')} mph`,
     windDirection: compassPoint(windFrom),
-    ...describe({ pop, kind, cloud: mean(hours, (hour) => hour.cloud)! }, isDaytime),
+    ...wordsAndIcon({ pop, kind, cloud: mean(hours, (hour) => hour.cloud)! }, isDaytime),
     detailedForecast: '',
   };
 }

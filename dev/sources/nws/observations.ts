@@ -4,7 +4,7 @@ import { MINUTE_MS } from '../../../core/time';
 import { airportsById, airportsNear } from '../../world/airports';
 import { reply, type Answer } from '../reply';
 import { measured, pointOfGridUrl, utcText, zoneOf } from './wire';
-import { FALLS, iconUrl, skyOf } from './wording';
+import { cloudCoverOf, FALLS, iconUrl } from './wording';
 
 const REPORT_EVERY_MS = 5 * MINUTE_MS;
 const REPORTED_AS = { rain: 'Rain', snow: 'Snow', thunder: 'Thunderstorms and Rain' };
@@ -29,7 +29,7 @@ export const answerObservation: Answer = async ({ url }, world) => {
   const time = world.now - (world.now % REPORT_EVERY_MS) - REPORT_EVERY_MS;
   const weather = world.weatherAt(airport, time);
   const { temp, feelsLike, kind } = weather;
-  const sky = skyOf(weather.cloud);
+  const sky = cloudCoverOf(weather.cloud);
   const isWet = weather.rainRate > 0;
   return reply({
     properties: {

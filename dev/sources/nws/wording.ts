@@ -16,17 +16,17 @@ export const FALLS = {
   thunder: { code: 'tsra', words: 'Showers And Thunderstorms' },
 };
 
-export const skyOf = (cloud: number) => SKIES.find((sky) => cloud <= sky.upTo)!;
+export const cloudCoverOf = (cloud: number) => SKIES.find((sky) => cloud <= sky.upTo)!;
 
 export const iconUrl = (code: string, isDaytime: boolean) =>
   `${API}/icons/land/${isDaytime ? 'day' : 'night'}/${code}?size=medium`;
 
-export function describe(
+export function wordsAndIcon(
   { cloud, pop, kind }: Pick<SampleWeather, 'cloud' | 'pop' | 'kind'>,
   isDaytime: boolean,
 ) {
   if (pop < 15) {
-    const sky = skyOf(cloud);
+    const sky = cloudCoverOf(cloud);
     return { shortForecast: isDaytime ? sky.day : sky.night, icon: iconUrl(sky.code, isDaytime) };
   }
   const { code, words } = FALLS[kind];

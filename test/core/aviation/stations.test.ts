@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { decodeMetar } from '../../../core/aviation/metar';
-import { stationsResource, tafsResource } from '../../../core/aviation/resources';
+import { metarsResource, tafsResource } from '../../../core/aviation/resources';
 import { decodeTaf } from '../../../core/aviation/taf';
 import { observationsResource } from '../../../core/forecast/resources';
 import { fetchAirports, fetchMetars, fetchTafs } from '../../../core/sources/awc';
@@ -121,22 +121,20 @@ test.each([
   ['the Nevada desert', { lat: 38.6, lon: -116.4 }],
   ['the Arctic coast', { lat: 71.29, lon: -156.79 }],
 ])('the nearest five are found from %s', async (_, point) => {
-  const { body } = await sampleCache().get(stationsResource(point));
+  const { body } = await sampleCache().get(metarsResource(point));
   expect(idsOf(body)).toEqual(idsOf(await airportsNear(point, 5)));
 });
 
 test('silent airports give way to the next nearest', async () => {
   const nearest = idsOf(await airportsNear(SPRINGFIELD, 17));
   const { fetch } = silencing((id) => nearest.slice(1, 13).includes(id));
-  const { body } = await cacheOf(testServices({ now, fetch })).get(stationsResource(SPRINGFIELD));
+  const { body } = await cacheOf(testServices({ now, fetch })).get(metarsResource(SPRINGFIELD));
   expect(idsOf(body)).toEqual([nearest[0], ...nearest.slice(13)]);
 });
 
 test('a search in the Aleutians looks on both sides of 180°, in boxes that do not cross it', async () => {
   const { fetch, urls } = recording(async () => reply('', 204));
-  const search = cacheOf(testServices({ fetch })).get(
-    stationsResource({ lat: 51.88, lon: -176.66 }),
-  );
+  const search = cacheOf(testServices({ fetch })).get(metarsResource({ lat: 51.88, lon: -176.66 }));
   await expect(search).rejects.toThrow('No airport is reporting');
   const boxes = urls.map((url) => new URL(url).searchParams.get('bbox').split(',').map(Number));
   expect(
@@ -151,13 +149,13 @@ test('reports are kept for 10 minutes, and outlast an outage in which every airp
   let minutes = 0;
   const { fetch, urls } = silencing(() => minutes > 0);
   const cache = cacheOf(testServices({ fetch, now: () => now() + minutes * MINUTE_MS }));
-  const first = await cache.get(stationsResource(SPRINGFIELD));
+  const first = await cache.get(metarsResource(SPRINGFIELD));
   urls.length = 0;
   minutes = 9;
-  await cache.get(stationsResource(SPRINGFIELD));
+  await cache.get(metarsResource(SPRINGFIELD));
   expect(urls).toEqual([]);
   minutes = 10;
-  expect(await cache.get(stationsResource(SPRINGFIELD))).toEqual(first);
+  expect(await cache.get(metarsResource(SPRINGFIELD))).toEqual(first);
   expect(urls[0]).toContain('/metar?ids=');
 });
 
@@ -165,7 +163,7 @@ test.each(Object.keys(SCENARIOS))(
   'in the %s sample, reports decode in full and match Home',
   async (scenario) => {
     const cache = sampleCache(scenario);
-    const { body: stations } = await cache.get(stationsResource(SPRINGFIELD));
+    const { body: stations } = await cache.get(metarsResource(SPRINGFIELD));
     const { body: tafs } = await cache.get(tafsResource(stations));
     const { body: observations } = await cache.get(observationsResource(SPRINGFIELD));
     const lines = linesOf([

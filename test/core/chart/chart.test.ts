@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { slotAxis, valueAxis } from '../../../core/chart/axis';
 import { barsPath, linePath } from '../../../core/chart/paths';
-import { labelWidth, layOut, nearestStop, placeLabels } from '../../../core/chart/plot';
+import { labelWidth, layOut, nearestStop, placeTicks } from '../../../core/chart/plot';
 import { QUANTITIES } from '../../../core/quantities';
 
 const labels = ({ ticks, unit }) => [...ticks.map(({ label }) => label), unit].join(' ').trim();
@@ -34,10 +34,10 @@ test('any axis holds its values, under a few labels that all differ', () => {
 
 test('labels are thinned until they neither touch nor leave the chart', () => {
   const ticks = Array.from({ length: 12 }, (_, at) => ({ at, label: '12 pm' }));
-  expect([700, 330, 200].map((width) => placeLabels(ticks, plotOf(width)).length)).toEqual([
+  expect([700, 330, 200].map((width) => placeTicks(ticks, plotOf(width)).length)).toEqual([
     12, 6, 4,
   ]);
-  expect(placeLabels(ticks, plotOf(200))[0].at).toBe(labelWidth('12 pm') / 2);
+  expect(placeTicks(ticks, plotOf(200))[0].at).toBe(labelWidth('12 pm') / 2);
 });
 
 test('a missing value breaks a line and has no bar, and neither has zero', () => {

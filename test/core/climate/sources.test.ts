@@ -2,9 +2,9 @@ import { describe, expect, test } from 'vitest';
 import { allIn, dayOf } from '../../../core/climate/calendar';
 import { daysOf, pooledOn, TRACE, valueOn } from '../../../core/climate/record';
 import {
+  climateStationsResource,
   normalsResource,
   recentDaysResource,
-  stationsResource,
   storedRecordResource,
   wholeRecordResource,
 } from '../../../core/climate/resources';
@@ -39,7 +39,7 @@ function setUp(answer) {
   const cache = cacheOf(services);
   const load = (resource) => resource.load({ services, cache });
   const nearby = async (place = SPRINGFIELD, feet = 600) =>
-    stationsAround((await load(stationsResource(place))).stations, place, feet);
+    stationsAround((await load(climateStationsResource(place))).stations, place, feet);
   return { acis, services, cache, load, nearby };
 }
 

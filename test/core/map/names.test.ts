@@ -4,7 +4,7 @@ import { atlasResource } from '../../../core/map/modelResources';
 import { distance } from '../../../core/map/plane';
 import { isInMapArea, nameSpot } from '../../../core/map/spot';
 import { toStage } from '../../../core/map/stage';
-import { placeLabels, townLandmarks } from '../../../core/map/townLabels';
+import { placeTownLabels, townLandmarks } from '../../../core/map/townLabels';
 import type { StateCode } from '../../../core/places/states';
 import { Cache } from '../../../core/storage/cache';
 import { testServices } from '../../support/services';
@@ -47,19 +47,22 @@ describe('town names', () => {
 
   it('are a handful of the largest, and suburbs wait for a closer view', async () => {
     const { landmarks, room } = await colorado();
-    const opening = names(placeLabels(landmarks, room));
+    const opening = names(placeTownLabels(landmarks, room));
     expect(opening).toHaveLength(6);
     expect(opening).toEqual(expect.arrayContaining(['Denver', 'Grand Junction']));
     expect(opening).not.toContain('Boulder');
 
     const camera = { ...room.camera, center: landmarks[0]!.point, zoom: 12.5 };
-    expect(names(placeLabels(landmarks, { ...room, camera }))).toContain('Boulder');
+    expect(names(placeTownLabels(landmarks, { ...room, camera }))).toContain('Boulder');
   });
 
   it('keep clear of the pin, and no suburb stands in for a city that had no room', async () => {
     const { landmarks, room } = await colorado();
-    const denver = placeLabels(landmarks, room)[0]!;
-    const labels = placeLabels(landmarks, { ...room, taken: [{ ...denver, y: denver.y - 31 }] });
+    const denver = placeTownLabels(landmarks, room)[0]!;
+    const labels = placeTownLabels(landmarks, {
+      ...room,
+      taken: [{ ...denver, y: denver.y - 31 }],
+    });
     expect(labels.filter((label) => distance(label, denver) < 12)).toEqual([]);
   });
 });

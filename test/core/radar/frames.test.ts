@@ -2,7 +2,7 @@ import { cross, mean, pairs, range } from 'd3-array';
 import { expect, test } from 'vitest';
 import { STATE_CODES } from '../../../core/places/states';
 import { radarArea } from '../../../core/radar/area';
-import { radarHistory } from '../../../core/radar/frames';
+import { radarHistoryResource } from '../../../core/radar/frames';
 import { nextHourRain } from '../../../core/radar/nextHour';
 import type { Fetch } from '../../../core/services';
 import { HOUR_MS, MINUTE_MS } from '../../../core/time';
@@ -34,20 +34,22 @@ test('every state and territory but American Samoa has a radar picture', () => {
 });
 
 test('the past hour is the newest frame and six more, about ten minutes apart', async () => {
-  const history = await radarHistory('IL').load(loadContext({ now, fetch: storms }));
+  const history = await radarHistoryResource('IL').load(loadContext({ now, fetch: storms }));
   expect(NOW - history[0]).toBeLessThan(4 * MINUTE_MS);
   expect(pairs(history, (a, b) => Math.round((a - b) / MINUTE_MS))).toEqual(Array(6).fill(10));
 });
 
 test('when the newest frame is not ready, the one before it leads', async () => {
-  const [newest] = await radarHistory('IL').load(loadContext({ now, fetch: failingBetween(0, 4) }));
+  const [newest] = await radarHistoryResource('IL').load(
+    loadContext({ now, fetch: failingBetween(0, 4) }),
+  );
   expect(Math.round((NOW - newest) / MINUTE_MS)).toBe(5);
 });
 
 test('a stalled radar is a failure, and its expired frames are never asked for', async () => {
   const { fetch, urls } = recording(storms);
   const context = loadContext({ now: () => NOW + HOUR_MS, fetch });
-  await expect(radarHistory('IL').load(context)).rejects.toThrow('no recent frame');
+  await expect(radarHistoryResource('IL').load(context)).rejects.toThrow('no recent frame');
   expect(urls).toHaveLength(1);
 });
 

@@ -1,6 +1,6 @@
 /** Today: is this normal? */
 import type { Day } from '../../../core/climate/calendar';
-import type { Reading } from '../../../core/climate/notable';
+import type { DayReading } from '../../../core/climate/notable';
 import { todayFigures } from '../../../core/climate/sections/today';
 import { dayText } from '../../../core/climate/words/phrases';
 import { sinceText, streakText, todayHeadline } from '../../../core/climate/words/today';
@@ -19,7 +19,7 @@ import { TodayTiles } from './TodayTiles';
 
 export interface TodaySectionProps {
   today: Day;
-  readings: Reading[];
+  readings: DayReading[];
   forecast: ResourceView<unknown>;
 }
 

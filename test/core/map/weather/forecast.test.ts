@@ -8,7 +8,7 @@ import { elevationAt } from '../../../../core/map/stateModel';
 import { blender, forecastReader } from '../../../../core/map/weather/blend';
 import { latticeOver } from '../../../../core/map/weather/lattice';
 import { spotWeather } from '../../../../core/map/weather/spot';
-import { shownHour, stateForecast } from '../../../../core/map/weather/stateForecast';
+import { shownHour, stateForecastResource } from '../../../../core/map/weather/stateForecast';
 import { timeSteps } from '../../../../core/map/weather/timeline';
 import { STATE_CODES } from '../../../../core/places/states';
 import { loadTowns } from '../../../../core/places/towns';
@@ -26,7 +26,7 @@ const PRESENT = { time: FORECAST_START, kind: 'past' } as const;
 const anySpot = fc.record({ x: fc.nat(255), y: fc.nat(Math.floor(model.stage.height)) });
 
 const forecastOf = (weatherAt: Parameters<typeof forecasting>[0]) =>
-  stateForecast('CO').load(forecasting(weatherAt));
+  stateForecastResource('CO').load(forecasting(weatherAt));
 
 async function readerOf(weatherAt: Parameters<typeof forecasting>[0]) {
   const forecast = await forecastOf(weatherAt);
@@ -49,9 +49,9 @@ test('a state is asked for in two requests, and not again within the hour', asyn
   const { fetch, urls } = recording(forecasting(() => ({})).services.fetch);
   let now = FORECAST_START + 59 * MINUTE_MS;
   const { cache } = loadContext({ fetch, now: () => now });
-  await cache.get(stateForecast('CO'));
+  await cache.get(stateForecastResource('CO'));
   now += 59 * MINUTE_MS;
-  const { body } = await cache.get(stateForecast('CO'));
+  const { body } = await cache.get(stateForecastResource('CO'));
   expect(urls).toHaveLength(2);
   expect(body.points.length).toBeGreaterThan(150);
   expect(timeSteps(now, null).map(({ time }) => shownHour(body, 'temp', time))).not.toContain(null);
