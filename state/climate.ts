@@ -21,9 +21,9 @@ import { forecastResource } from '../core/forecast/resources';
 import type { Place } from '../core/places/place';
 import { runSliced, type SlicedWork } from '../core/slices';
 import { isFresh } from '../core/storage/cache';
+import { useObservable } from './observable';
 import { useResource } from './resource';
 import { useServices } from './services';
-import { useObservable } from './userData';
 
 const KEEP_FIGURES_MS = 30_000;
 

@@ -2,7 +2,7 @@
 import { useMemo } from 'react';
 import { oldForecastWarning } from '../core/forecast/outlook';
 import { chartPanels } from '../core/grid/panels';
-import { gridResource } from '../core/grid/resource';
+import { gridResource } from '../core/grid/resources';
 import type { Place } from '../core/places/place';
 import { startOfHour } from '../core/time';
 import { useNow } from './clock';

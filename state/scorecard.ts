@@ -6,9 +6,9 @@ import { scorecardOf } from '../core/scorecard/score';
 import { scoreSheetsOf, sheetFor } from '../core/scorecard/sheets';
 import { localDate } from '../core/time';
 import { useNow } from './clock';
+import { useObservable } from './observable';
 import { useResource } from './resource';
 import { useServices } from './services';
-import { useObservable } from './userData';
 
 export function useScorecard(place: Place) {
   const stored = scoreSheetsOf(useServices());

@@ -1,13 +1,10 @@
 /** The user's settings and places, as screens read them. */
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 import { readForLaunch } from '../core/launch';
-import type { Observable } from '../core/observable';
 import { activePlace, placesOf } from '../core/places/savedPlaces';
 import { changeSettings, settingsOf, type Settings } from '../core/settings';
+import { useObservable } from './observable';
 import { useServices } from './services';
-
-export const useObservable = <T>({ subscribe, get }: Observable<T>) =>
-  useSyncExternalStore(subscribe, get);
 
 export const useSettings = () => useObservable(settingsOf(useServices()).value);
 export const usePlaces = () => useObservable(placesOf(useServices()).value);

@@ -3,8 +3,9 @@ import { useEffect } from 'react';
 import type { WidgetServices } from '../core/services';
 import { cacheOf } from '../core/storage/cache';
 import { pause } from '../core/waiting';
+import { useObservable } from './observable';
 import { useIsInForeground, useIsOnline, useServices } from './services';
-import { useObservable, usePlaces, useSettings } from './userData';
+import { usePlaces, useSettings } from './userData';
 
 const QUIET_MS = 700;
 

@@ -1,6 +1,6 @@
 /** How forecasts reach the scorecard, whether or not a screen is mounted. */
-import { gridResource } from '../grid/resource';
 import { FORECAST_TTL_MIN, forecastResource } from '../forecast/resources';
+import { gridResource } from '../grid/resources';
 import { placeKey, type Place } from '../places/place';
 import type { DataServices } from '../services';
 import { cacheOf, type Resource } from '../storage/cache';

@@ -1,10 +1,10 @@
 /** A place's weather as the widgets take it: fetched in one step, and read back in another. */
 import { min } from 'd3-array';
-import { gridResource } from '../grid/resource';
-import type { GridForecast } from '../grid/types';
 import { oldForecastWarning } from '../forecast/outlook';
 import { forecastResource, hourlyResource, observationsResource } from '../forecast/resources';
 import type { WeatherAtHand } from '../forecast/types';
+import { gridResource } from '../grid/resources';
+import type { GridForecast } from '../grid/types';
 import type { Place } from '../places/place';
 import type { Cache } from '../storage/cache';
 

@@ -1,6 +1,7 @@
 /** Switches for the preview's stand-ins. It sits beside the phone, or behind a tag in a narrow window. */
-import { lazy, Suspense, useState, useSyncExternalStore } from 'react';
+import { lazy, Suspense, useState } from 'react';
 import { createRoot } from 'react-dom/client';
+import { useObservable } from '../../state/observable';
 import { eraseEverything } from '../device/browserStorage';
 import { changeOptions, isLive, options, setLive } from '../options';
 import { SAMPLE_SOURCES, SOURCE_IDS } from '../sources/catalog';
@@ -26,11 +27,8 @@ export function mountPanel(): void {
 
 function DevPanel() {
   const [isOpen, setIsOpen] = useState(false);
-  const { scenario, faults, isOffline, isLocationGranted } = useSyncExternalStore(
-    options.subscribe,
-    options.get,
-  );
-  const showsWidgets = useSyncExternalStore(widgets.isOn.subscribe, widgets.isOn.get);
+  const { scenario, faults, isOffline, isLocationGranted } = useObservable(options);
+  const showsWidgets = useObservable(widgets.isOn);
   return (
     <>
       <button className="tag" aria-expanded={isOpen} onClick={() => setIsOpen(!isOpen)}>

@@ -1,9 +1,10 @@
 /** Every widget in every size, from the real iOS layout and what the app has written. */
 import { router } from 'expo-router';
-import { use, useState, useSyncExternalStore } from 'react';
+import { use, useState } from 'react';
 import type { Look } from '../../core/quantities';
 import { HOUR_MS } from '../../core/time';
 import { FOLLOW_ACTIVE_PLACE, type WidgetKind } from '../../core/widgets/types';
+import { useObservable } from '../../state/observable';
 import { feeds } from './host';
 import { modifierOf, renderWidget, type ViewNode, type WidgetRuntime } from './runtime';
 import { SwiftView } from './SwiftView';
@@ -51,7 +52,7 @@ const tap = (node: ViewNode) =>
 
 export default function WidgetPreviews() {
   const runtime = use(loading);
-  const written = useSyncExternalStore(feeds.subscribe, feeds.get);
+  const written = useObservable(feeds);
   const [look, setLook] = useState<Look>('light');
   const [place, setPlace] = useState('');
   const [hours, setHours] = useState(0);

@@ -8,7 +8,7 @@ import {
   wholeRecordResource,
 } from '../../core/climate/resources';
 import { bestStation, stationsAround } from '../../core/climate/stations';
-import { discussionResource } from '../../core/discussion/resource';
+import { discussionResource } from '../../core/discussion/resources';
 import {
   forecastResource,
   hourlyResource,
@@ -17,7 +17,7 @@ import {
   pointResource,
 } from '../../core/forecast/resources';
 import type { Forecast } from '../../core/forecast/types';
-import { gridResource } from '../../core/grid/resource';
+import { gridResource } from '../../core/grid/resources';
 import { loadGeography } from '../../core/map/geography';
 import { terrainResource } from '../../core/map/modelResources';
 import {
@@ -37,7 +37,7 @@ import { observedWeekResource } from '../../core/scorecard/observed';
 import { scoreSheetsOf, sheetFor } from '../../core/scorecard/sheets';
 import type { DataServices } from '../../core/services';
 import { cacheOf, type Resource } from '../../core/storage/cache';
-import { uvResource } from '../../core/sun/uv';
+import { uvResource } from '../../core/sun/resources';
 import { HOUR_MS } from '../../core/time';
 import type { SourceId } from '../../dev/sources/catalog';
 

@@ -8,10 +8,10 @@ import { Notice } from '../Notice';
 import { TabPage } from '../Page';
 import { PageTitle } from '../PageTitle';
 import { PlacePill } from '../PlacePill';
+import { PlaceSwipe } from '../PlaceSwipe';
 import { FailureCard, Loaded, LoadingCard } from '../statusCards';
 import { Headline } from './Headline';
 import { HourCells } from './HourCells';
-import { PlaceSwipe } from './PlaceSwipe';
 import { useHasPainted } from './useHasPainted';
 import { WeekCard } from './WeekCard';
 

@@ -1,7 +1,7 @@
 import { freshnessWarning } from '../../core/freshness';
 import { mapNotice } from '../../core/map/notice';
 import { useNow } from '../../state/clock';
-import type { MapWeather } from '../../state/mapWeather';
+import type { MapWeather } from '../../state/map/mapWeather';
 import { useIsOnline } from '../../state/services';
 import { Notice } from '../Notice';
 

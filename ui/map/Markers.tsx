@@ -13,7 +13,7 @@ import type { StagePoint } from '../../core/map/stage';
 import { surfaceAt } from '../../core/map/stateModel';
 import { landmarkAt, placeTownLabels, townLandmarks } from '../../core/map/townLabels';
 import type { Observable } from '../../core/observable';
-import { useObservable } from '../../state/userData';
+import { useObservable } from '../../state/observable';
 import { RADIUS, SHADOW, SPACE, useTheme } from '../../theme';
 import { PlacePin, POST_HEIGHT, type PlacePinProps } from './PlacePin';
 import { SmallLabel, smallLineHeight } from './SmallLabel';

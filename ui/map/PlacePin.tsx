@@ -1,7 +1,7 @@
 /** The active place: a post that reaches through the weather, and a flag that says if it rains. */
 import { StyleSheet, View } from 'react-native';
 import type { Size } from '../../core/map/camera';
-import type { MapWeather } from '../../state/mapWeather';
+import type { MapWeather } from '../../state/map/mapWeather';
 import { RADIUS, SHADOW, SPACE, useTheme } from '../../theme';
 import { SmallLabel } from './SmallLabel';
 

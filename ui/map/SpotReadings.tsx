@@ -4,7 +4,7 @@ import type { StagePoint } from '../../core/map/stage';
 import { elevationAt, type StateModel } from '../../core/map/stateModel';
 import type { Moment } from '../../core/map/weather/timeline';
 import { DASH, formatValue } from '../../core/quantities';
-import { useSpotWeather } from '../../state/spotWeather';
+import { useSpotWeather } from '../../state/map/spotWeather';
 import { useUnits } from '../../state/userData';
 import { SPACE } from '../../theme';
 import { Text } from '../Text';

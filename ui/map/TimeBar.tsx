@@ -1,7 +1,7 @@
 /** Play and pause, the time that the map shows, and the track. */
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { formatClock } from '../../core/time';
-import type { MapWeather } from '../../state/mapWeather';
+import type { MapWeather } from '../../state/map/mapWeather';
 import { RADIUS, SPACE, TOUCH_SIZE, useTheme } from '../../theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';

@@ -2,7 +2,7 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { namedSteps, shareOfTrack, stepAtShare, stepLength } from '../../core/map/timeTrack';
-import type { MapWeather } from '../../state/mapWeather';
+import type { MapWeather } from '../../state/map/mapWeather';
 import { useServices } from '../../state/services';
 import { RADIUS, SHADOW, TOUCH_SIZE, useTheme } from '../../theme';
 import { sliderProps } from '../screenReader';

@@ -1,10 +1,10 @@
 /** The Nerd tab: the way into each of the deeper views of the active place. */
 import { router } from 'expo-router';
 import type { Place } from '../../core/places/place';
-import { PlaceSwipe } from '../home/PlaceSwipe';
 import { TabPage } from '../Page';
 import { PageTitle } from '../PageTitle';
 import { PlacePill } from '../PlacePill';
+import { PlaceSwipe } from '../PlaceSwipe';
 import { ListRow, RowGroup } from '../rows';
 import { NERD_GROUPS, NERD_TOOLS } from './tools';
 

@@ -1,11 +1,12 @@
 /** The local office's whole discussion, in the forecasters' own words. */
 import { StyleSheet, View } from 'react-native';
 import { layOutDiscussion } from '../../core/discussion/layout';
+import { discussionResource } from '../../core/discussion/resources';
 import type { Place } from '../../core/places/place';
 import type { Discussion } from '../../core/sources/nws/discussion';
 import { formatAge, formatStamp } from '../../core/time';
 import { useNow } from '../../state/clock';
-import { useDiscussion } from '../../state/discussion';
+import { useResource } from '../../state/resource';
 import { useUnits } from '../../state/userData';
 import { SPACE } from '../../theme';
 import { CodeText } from '../CodeText';
@@ -16,7 +17,7 @@ import { Text } from '../Text';
 import { SectionCard } from './SectionCard';
 
 export default function NotesScreen({ place }: { place: Place }) {
-  const view = useDiscussion(place);
+  const view = useResource(discussionResource(place));
   return (
     <PushedPage title="Forecaster notes" subtitle={place.name} onRefresh={view.refresh}>
       <FreshnessNotice view={view} zone={place.timeZone} />

@@ -2,7 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { Place } from '../../core/places/place';
 import { astroDay, moonPhaseName, sunEvents } from '../../core/sun/astroDay';
-import { uvResource } from '../../core/sun/uv';
+import { uvResource } from '../../core/sun/resources';
 import { useNow } from '../../state/clock';
 import { useResource } from '../../state/resource';
 import { SPACE } from '../../theme';

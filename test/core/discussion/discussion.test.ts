@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { layOutDiscussion } from '../../../core/discussion/layout';
-import { discussionResource } from '../../../core/discussion/resource';
+import { discussionResource } from '../../../core/discussion/resources';
 import { fetchDiscussion } from '../../../core/sources/nws/discussion';
 import { cacheOf } from '../../../core/storage/cache';
 import { sampleFetch } from '../../../dev/sources/sampleFetch';

@@ -1,8 +1,8 @@
 import { mean, range } from 'd3-array';
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
-import { gridResource } from '../../../core/grid/resource';
 import { forecastResource } from '../../../core/forecast/resources';
+import { gridResource } from '../../../core/grid/resources';
 import { feedScorecard } from '../../../core/scorecard/feed';
 import { scorecardOf } from '../../../core/scorecard/score';
 import { scoreSheetsOf, sheetFor } from '../../../core/scorecard/sheets';

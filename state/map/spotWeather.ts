@@ -1,17 +1,17 @@
 /** The weather at a pressed spot. It fetches what it needs, whichever layers are on. */
 import { useQueries } from '@tanstack/react-query';
-import { toLatLon, type StagePoint } from '../core/map/stage';
-import type { StateModel } from '../core/map/stateModel';
-import { spotWeather } from '../core/map/weather/spot';
-import { hasForecastGrid, stateForecastResource } from '../core/map/weather/stateForecast';
-import type { Moment } from '../core/map/weather/timeline';
-import type { Units } from '../core/quantities';
-import { rainRateAt } from '../core/radar/echo';
-import { rainEchoesResource } from '../core/radar/frames';
-import { cacheOf } from '../core/storage/cache';
-import { useRainSources } from './map/rainSources';
-import { useResource } from './resource';
-import { useServices } from './services';
+import { toLatLon, type StagePoint } from '../../core/map/stage';
+import type { StateModel } from '../../core/map/stateModel';
+import { spotWeather } from '../../core/map/weather/spot';
+import { hasForecastGrid, stateForecastResource } from '../../core/map/weather/stateForecast';
+import type { Moment } from '../../core/map/weather/timeline';
+import type { Units } from '../../core/quantities';
+import { rainRateAt } from '../../core/radar/echo';
+import { rainEchoesResource } from '../../core/radar/frames';
+import { cacheOf } from '../../core/storage/cache';
+import { useResource } from '../resource';
+import { useServices } from '../services';
+import { useRainSources } from './rainSources';
 
 export function useSpotWeather(model: StateModel, spot: StagePoint, moment: Moment, units: Units) {
   const cache = cacheOf(useServices());

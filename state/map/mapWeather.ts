@@ -1,21 +1,21 @@
 /** All that the Map tab shows of the weather: the time bar, the scene's parts and the legends. */
 import { min } from 'd3-array';
 import { useMemo } from 'react';
-import type { LatLon } from '../core/geo';
-import { MAP_LAYERS, type MapLayer } from '../core/map/layers';
-import type { StateModel } from '../core/map/stateModel';
-import { legendOf } from '../core/map/weather/legends';
-import type { LayerStyle } from '../core/map/weather/paint';
-import { rainBandAt, rainPart } from '../core/map/weather/rain';
-import { timeSteps } from '../core/map/weather/timeline';
-import type { StateCode } from '../core/places/states';
-import type { Look, Units } from '../core/quantities';
-import { useNow } from './clock';
-import { useForecastLayer, useForecastParts } from './map/forecastLayer';
-import { useLastKnown } from './map/lastKnown';
-import { usePlayback, useThumb } from './map/playback';
-import { useRainLayer } from './map/rainLayer';
-import { useRainSources } from './map/rainSources';
+import type { LatLon } from '../../core/geo';
+import { MAP_LAYERS, type MapLayer } from '../../core/map/layers';
+import type { StateModel } from '../../core/map/stateModel';
+import { legendOf } from '../../core/map/weather/legends';
+import type { LayerStyle } from '../../core/map/weather/paint';
+import { rainBandAt, rainPart } from '../../core/map/weather/rain';
+import { timeSteps } from '../../core/map/weather/timeline';
+import type { StateCode } from '../../core/places/states';
+import type { Look, Units } from '../../core/quantities';
+import { useNow } from '../clock';
+import { useForecastLayer, useForecastParts } from './forecastLayer';
+import { useLastKnown } from './lastKnown';
+import { usePlayback, useThumb } from './playback';
+import { useRainLayer } from './rainLayer';
+import { useRainSources } from './rainSources';
 
 export interface MapWeatherOptions {
   pin: LatLon & { stateCode: StateCode };

@@ -5,12 +5,12 @@ import {
   modelResource,
   terrainResource,
   type StateAtlas,
-} from '../core/map/modelResources';
-import type { ModelDetail } from '../core/map/stateModel';
-import type { Terrain } from '../core/sources/terrain';
-import { cacheOf } from '../core/storage/cache';
-import { useResource } from './resource';
-import { useServices } from './services';
+} from '../../core/map/modelResources';
+import type { ModelDetail } from '../../core/map/stateModel';
+import type { Terrain } from '../../core/sources/terrain';
+import { cacheOf } from '../../core/storage/cache';
+import { useResource } from '../resource';
+import { useServices } from '../services';
 
 /** Starts nothing while `active` is false. */
 export function useStateModel(atlas: StateAtlas, active: boolean) {

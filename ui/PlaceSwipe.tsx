@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { useChangeSettings, usePlaces } from '../../state/userData';
-import { MOTION_MS, SPACE } from '../../theme';
+import { useChangeSettings, usePlaces } from '../state/userData';
+import { MOTION_MS, SPACE } from '../theme';
 
 const STARTS_AT = 18;
 const YIELDS_TO_SCROLL_AT = 22;
