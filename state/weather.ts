@@ -1,4 +1,5 @@
 /** The plain forecast for a place. Its three sources load side by side, and each can fail alone. */
+import { least } from 'd3-array';
 import { outlookOf } from '../core/forecast/outlook';
 import { forecastResource, hourlyResource, observationsResource } from '../core/forecast/resources';
 import type { Place } from '../core/places/place';
@@ -17,11 +18,15 @@ export function useWeather(place: Place) {
     now: useNow(),
     zone: place.timeZone,
   };
+  const refresh = () => Promise.all([forecast, hourly, observations].map((view) => view.refresh()));
+  const older = least([forecast, hourly], ({ entry }) => entry?.fetchedAt) ?? forecast;
   return {
     forecast,
     hourly,
+    /** For the banner and the stamp, so that old hours cannot pass for new beside a fresh week. */
+    oldest: { ...older, refresh },
     atHand,
     outlook: outlookOf(atHand, place, useUnits()),
-    refresh: () => Promise.all([forecast, hourly, observations].map((view) => view.refresh())),
+    refresh,
   };
 }

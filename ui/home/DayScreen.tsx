@@ -22,7 +22,7 @@ import { HourCells } from './HourCells';
 
 export function DayScreen({ place }: { place: Place }) {
   const { date } = useLocalSearchParams<{ date: string }>();
-  const { forecast, hourly, atHand, outlook, refresh } = useWeather(place);
+  const { forecast, hourly, oldest, atHand, outlook, refresh } = useWeather(place);
   const isMetric = useUnits() === 'metric';
   const day = outlook.days.find((other) => other.date === date);
   if (!day) return forecast.isFetching ? null : <Redirect href="/" />;
@@ -33,7 +33,7 @@ export function DayScreen({ place }: { place: Place }) {
       subtitle={place.name}
       onRefresh={refresh}
     >
-      <FreshnessNotice view={forecast} zone={place.timeZone} />
+      <FreshnessNotice view={oldest} zone={place.timeZone} />
       {day.periods.map((period) => (
         <Card key={period.start} title={periodName(period, day.date, place.timeZone)}>
           <PeriodSummary period={period} />

@@ -16,7 +16,7 @@ import { useHasPainted } from './useHasPainted';
 import { WeekCard } from './WeekCard';
 
 export function HomeScreen({ place }: { place: Place }) {
-  const { forecast, hourly, atHand, outlook, refresh } = useWeather(place);
+  const { forecast, hourly, oldest, atHand, outlook, refresh } = useWeather(place);
   const { detailLevel } = useSettings();
   const isBare = detailLevel === 'superBasic';
   // The sentence is drawn first, and the hours and the week follow without holding it up.
@@ -30,7 +30,7 @@ export function HomeScreen({ place }: { place: Place }) {
     <TabPage pill={<PlacePill />} onRefresh={refresh}>
       <PlaceSwipe placeId={place.id}>
         <PageTitle>{place.name}</PageTitle>
-        {hasForecast && <FreshnessNotice view={forecast} zone={place.timeZone} />}
+        {hasForecast && <FreshnessNotice view={oldest} zone={place.timeZone} />}
         {hasForecast && oldWarning && <Notice text={oldWarning} />}
         {hasAnything && <Headline outlook={outlook} isBare={isBare} />}
         {hasAnything && showsDetail && (
@@ -49,7 +49,7 @@ export function HomeScreen({ place }: { place: Place }) {
         {!hasForecast && forecast.isFetching && <LoadingCard label="Getting the forecast" />}
         {!hasForecast && !forecast.isFetching && <FailureCard onRetry={refresh} />}
         {showsDetail && detailLevel === 'nerd' && <NerdLink />}
-        {hasForecast && (showsDetail || isBare) && <UpdatedStamp view={forecast} />}
+        {hasForecast && (showsDetail || isBare) && <UpdatedStamp view={oldest} />}
       </PlaceSwipe>
     </TabPage>
   );
