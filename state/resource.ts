@@ -1,6 +1,6 @@
 /** Lets a screen watch a cached resource: what is known shows first, and it is kept fresh. */
 import { useQuery } from '@tanstack/react-query';
-import { cacheOf, type CacheEntry, type Resource } from '../core/storage/cache';
+import { cacheOf, isFresh, type CacheEntry, type Resource } from '../core/storage/cache';
 import { DAY_MS, MINUTE_MS } from '../core/time';
 import { useServices } from './services';
 
@@ -21,9 +21,10 @@ export function useResource<T>(resource: Resource<T>, { enabled = true } = {}): 
     ...cacheOf(services).queryOptions(resource),
     enabled,
     refetchInterval: ({ state: { data: entry } }) => {
-      const freshMs = entry ? entry.fetchedAt + entry.ttlMin * MINUTE_MS - services.now() : 0;
-      if (freshMs > DAY_MS) return false;
-      return freshMs > 0 ? freshMs : RETRY_FAILED_MS;
+      const now = services.now();
+      if (!entry || !isFresh(entry, now)) return RETRY_FAILED_MS;
+      const freshMs = entry.fetchedAt + entry.ttlMin * MINUTE_MS - now;
+      return freshMs > DAY_MS ? false : freshMs;
     },
   });
   return {
