@@ -1,13 +1,14 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { lazy } from 'react';
-import { AccessibilityInfo, NativeModules } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { MAP_LAYERS } from '../../core/map/layers';
 import { settingsOf } from '../../core/settings';
 import { sourceOf } from '../../dev/sources/catalog';
 import { terrariumTile } from '../../dev/sources/map/terrariumTile';
 import { sampleFetch } from '../../dev/sources/sampleFetch';
 import { FlatMap, MAP_SIZE } from '../support/FlatMap';
+import { standInForMapLibre } from '../support/mapLibreModules';
 import { nativeStyleFaults } from '../support/nativeStyle';
 import { SAMPLE_NOW } from '../support/preview';
 import { testPlace } from '../support/places';
@@ -172,11 +173,7 @@ test('while the tab is hidden, nothing is fetched, played or animated', async ()
 
 test("the phone's map takes the whole scene, and a step sends it no geometry", async () => {
   // Only the native side is stood in for: the library's own components run.
-  const modules =
-    'Camera GeoJSONSource Images Location Log MapView Network Offline StaticMap TransformRequest VectorSource';
-  for (const name of modules.split(' ')) {
-    NativeModules[`MLRN${name}Module`] = new Proxy({}, { get: () => () => ({ remove() {} }) });
-  }
+  standInForMapLibre();
   jest.spyOn(jest.requireActual('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1);
   const NativeMap = lazy(() => import('../../platform/NativeMap'));
   const MapView = jest.fn((props) => <NativeMap {...props} />);

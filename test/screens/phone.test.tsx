@@ -18,6 +18,7 @@ import { widgetLink } from '../../core/widgets/links';
 import { sampleFetch } from '../../dev/sources/sampleFetch';
 import { files } from '../../platform/files';
 import { LOOKS } from '../../theme';
+import { standInForMapLibre } from '../support/mapLibreModules';
 import { SAMPLE_NOW } from '../support/preview';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -81,6 +82,11 @@ async function launch(link = null) {
 
 const shows = (text) => screen.findByText(text, {}, PATIENT);
 const press = async (text) => fireEvent.press(await shows(text));
+const layOut = (view) =>
+  fireEvent(view, 'layout', {
+    persist() {},
+    nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 844 } },
+  });
 const send = (event, payload) => act(() => DeviceEventEmitter.emit(event, payload));
 
 // One phone's story: each launch finds what the last one stored.
@@ -141,12 +147,18 @@ describe('on a phone', () => {
     await shows('Iceland');
 
     const page = field.parent.parent;
-    const layout = { x: 0, y: 0, width: 390, height: 844 };
-    await fireEvent(page, 'layout', { persist() {}, nativeEvent: { layout } });
+    await layOut(page);
     await send(Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow', {
       endCoordinates: { screenY: 500 },
     });
     expect(page).toHaveStyle({ paddingBottom: 344 });
+  });
+
+  test('the Map tab loads MapLibre, which no launch has needed', async () => {
+    standInForMapLibre();
+    await launch(widgetLink('StateMap', 'device'));
+    await layOut(await screen.findByTestId('map-screen', {}, PATIENT));
+    expect(await screen.findByTestId('native-map-view')).toBeOnTheScreen();
   });
 
   test('a permission that has gone leads to Pick a city', async () => {
