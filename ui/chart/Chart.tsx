@@ -14,6 +14,7 @@ import Svg from 'react-native-svg';
 import type { Axis } from '../../core/chart/axis';
 import { layOut, nearestStop } from '../../core/chart/plot';
 import { SPACE } from '../../theme';
+import { sliderProps } from '../screenReader';
 import { Axes } from './Axes';
 import { Legend, type LegendItem } from './Legend';
 import { PlotContext } from './plotContext';
@@ -37,7 +38,6 @@ export interface ChartProps {
 const DRAG_STARTS_AT = 6;
 const YIELDS_TO_SCROLL_AT = 12;
 const NOTHING = -1;
-const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export function Chart(props: ChartProps) {
   const { summary, x, y, stops, read, legend, height = 190, testID, children } = props;
@@ -77,6 +77,8 @@ export function Chart(props: ChartProps) {
     },
   });
   const gesture = useCompetingGestures(drag, tap);
+  const step = (by: number) =>
+    setIndex(index + by < 0 ? stops.length - 1 : (index + by) % stops.length);
 
   const stop = stops[index];
   const reading = stop === undefined ? null : read(index);
@@ -84,18 +86,12 @@ export function Chart(props: ChartProps) {
     <View style={styles.chart}>
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
-          accessible
-          role="slider"
+          {...sliderProps(step)}
           aria-label={summary}
           aria-valuemin={0}
           aria-valuemax={stops.length}
           aria-valuenow={reading ? index + 1 : 0}
           aria-valuetext={reading ? spokenReading(reading) : 'Chart'}
-          accessibilityActions={ACTIONS}
-          onAccessibilityAction={({ nativeEvent: { actionName } }) => {
-            const next = index + (actionName === 'increment' ? 1 : -1);
-            setIndex(next < 0 ? stops.length - 1 : next % stops.length);
-          }}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
           testID={testID}
           style={{ height }}

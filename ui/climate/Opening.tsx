@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Headline } from '../../core/climate/words/phrases';
 import { DEPARTURE_GRADIENTS, ON_SKY, SPACE } from '../../theme';
 import { Card } from '../Card';
+import { useAnnouncement } from '../screenReader';
 import { Text } from '../Text';
 
 export interface OpeningProps {
@@ -15,6 +16,7 @@ export interface OpeningProps {
 }
 
 export function Opening({ headline: { sentence, detail, tone }, control, children }: OpeningProps) {
+  useAnnouncement(sentence);
   return (
     <Card isFlush>
       <LinearGradient
@@ -24,7 +26,7 @@ export function Opening({ headline: { sentence, detail, tone }, control, childre
         style={styles.words}
       >
         {control}
-        <Text testID="climate-sentence" variant="heading" color={ON_SKY.text} aria-live="polite">
+        <Text testID="climate-sentence" variant="heading" color={ON_SKY.text}>
           {sentence}
         </Text>
         {detail !== '' && (

@@ -129,8 +129,8 @@ export function Stepper({ unit, label, value, limits, onStep, onOpen }: StepperP
 }
 
 const styles = StyleSheet.create({
-  backdrop: { padding: SPACE.lg },
-  dialog: { maxHeight: '85%', borderRadius: RADIUS.card },
+  backdrop: { paddingHorizontal: SPACE.lg, paddingVertical: 2 * SPACE.xxl },
+  dialog: { maxHeight: '100%', borderRadius: RADIUS.card },
   header: { flexDirection: 'row', alignItems: 'center', padding: SPACE.sm },
   title: { flex: 1, paddingLeft: SPACE.sm },
   choices: { paddingBottom: SPACE.md },
