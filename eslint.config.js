@@ -86,6 +86,13 @@ module.exports = defineConfig([
         { object: 'Date', property: 'now', message: 'Use the clock in Services.' },
         ...notOnPhones('methods', 'property'),
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXAttribute[name.name="role"][value.value="slider"]',
+          message: 'VoiceOver cannot step it. Use sliderProps.',
+        },
+      ],
     },
   },
 ]);
