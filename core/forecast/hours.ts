@@ -3,6 +3,7 @@ import { getPosition } from 'suncalc';
 import { compassDegrees, type LatLon } from '../geo';
 import { HOUR_MS } from '../time';
 import { skyOf, type Sky } from './condition';
+import { currentConditions } from './current';
 import type { ForecastDay } from './days';
 import { spanOf } from './spans';
 import type { ForecastPeriod, WeatherAtHand } from './types';
@@ -21,7 +22,7 @@ export interface ForecastHour {
 export const isSunDown = (time: number, { lat, lon }: LatLon) =>
   getPosition(new Date(time), lat, lon).altitude < 0;
 
-export const forecastHour = (hour: ForecastPeriod, place: LatLon): ForecastHour => ({
+const forecastHour = (hour: ForecastPeriod, place: LatLon): ForecastHour => ({
   start: hour.start,
   temp: hour.temp,
   precipChance: hour.precipChance,
@@ -32,8 +33,26 @@ export const forecastHour = (hour: ForecastPeriod, place: LatLon): ForecastHour 
   isNight: isSunDown(hour.start + HOUR_MS / 2, place),
 });
 
+/** The hour under way takes the current conditions, so that "Now" reads the same everywhere. */
+export function forecastHours(
+  hours: ForecastPeriod[],
+  weather: WeatherAtHand,
+  place: LatLon,
+): ForecastHour[] {
+  const { temp, wind, windFrom, ...current } = currentConditions(weather);
+  const text = current.text ?? '';
+  const isNight = isSunDown(weather.now, place);
+  return hours.map((period) => {
+    const hour = forecastHour(period, place);
+    if (hour.start > weather.now) return hour;
+    return { ...hour, temp, wind, windFrom, text, sky: skyOf(text) ?? hour.sky, isNight };
+  });
+}
+
 /** The hours that a day's wording covers: from its morning through its night. */
 export const hoursOn = ({ periods }: ForecastDay, weather: WeatherAtHand, place: LatLon) =>
-  periods
-    .flatMap((period) => spanOf(period, weather).hours)
-    .map((hour) => forecastHour(hour, place));
+  forecastHours(
+    periods.flatMap((period) => spanOf(period, weather).hours),
+    weather,
+    place,
+  );

@@ -5,7 +5,7 @@ import { formatAge, HOUR_MS, localDate, type IsoDate } from '../time';
 import { skyOf, type Sky } from './condition';
 import { currentConditions, notOver, type CurrentConditions } from './current';
 import { forecastDays, type ForecastDay } from './days';
-import { forecastHour, isSunDown, type ForecastHour } from './hours';
+import { forecastHours, isSunDown, type ForecastHour } from './hours';
 import { sentenceFacts } from './sentence/facts';
 import { sentenceWords } from './sentence/words';
 import type { Forecast, WeatherAtHand } from './types';
@@ -30,22 +30,14 @@ export function outlookOf(weather: WeatherAtHand, place: LatLon, units: Units): 
   const facts = sentenceFacts(weather);
   const current = currentConditions(weather);
   const days = forecastDays(weather);
-  const hours = notOver(weather.hours, now)
-    .slice(0, HOURS_SHOWN)
-    .map((hour) => forecastHour(hour, place));
-  const sky = skyOf(current.text ?? '') ?? hours[0]?.sky ?? days[0]?.sky ?? null;
-  const isNight = isSunDown(now, place);
-  const { temp, wind, windFrom, text } = current;
+  const hours = forecastHours(notOver(weather.hours, now).slice(0, HOURS_SHOWN), weather, place);
   return {
     sentence: facts && sentenceWords(facts, units),
     current,
-    sky,
-    isNight,
+    sky: skyOf(current.text ?? '') ?? hours[0]?.sky ?? days[0]?.sky ?? null,
+    isNight: isSunDown(now, place),
     today: localDate(now, zone),
-    // The hour under way agrees with the big temperature above it.
-    hours: hours.map((hour) =>
-      hour.start > now ? hour : { ...hour, temp, wind, windFrom, text: text ?? '', sky, isNight },
-    ),
+    hours,
     days,
   };
 }

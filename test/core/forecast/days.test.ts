@@ -75,6 +75,13 @@ describe('the outlook', () => {
     expect(hours).toHaveLength(24);
   });
 
+  test('"Now" is the station’s reading on Home and among today’s hours alike', () => {
+    const weather = situation({ at: 10.5, temps: [70], station: { temp: 64 } });
+    const { days, hours } = outlookOf(weather, SPRINGFIELD, 'us');
+    expect(hours.slice(0, 2).map(({ temp }) => temp)).toEqual([64, 70]);
+    expect(hoursOn(days[0], weather, SPRINGFIELD)[0]).toEqual(hours[0]);
+  });
+
   test('night follows the sun, not the service’s 6 pm', () => {
     const isNightAt = (at) => outlookOf(situation({ at }), SPRINGFIELD, 'us').isNight;
     expect([19, 21].map(isNightAt)).toEqual([false, true]);
