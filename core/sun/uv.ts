@@ -19,8 +19,11 @@ export function uvWords(hours: UvHour[], today: IsoDate, zone: string) {
   const { time, index } = greatest(hours, (hour) => hour.index)!;
   const date = localDate(time, zone);
   const day = ['today', 'tomorrow'][daysBetween(today, date)] ?? formatDate(date, '[on] MMM D');
+  const last = hours.filter((hour) => hour.index === index).at(-1)!.time;
+  const [from, to] = [time, last].map((each) => formatHour(each, zone));
+  const span = last === time ? `at ${from}` : `between ${from} and ${to}`;
   return {
     peak: `${index}, ${uvCategory(index).name.toLowerCase()}`,
-    when: index > 0 ? `The peak ${day}, at ${formatHour(time, zone)}` : `All day ${day}`,
+    when: index > 0 ? `The peak ${day}, ${span}` : `All day ${day}`,
   };
 }

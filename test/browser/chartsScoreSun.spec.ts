@@ -71,7 +71,9 @@ test('a new user is told when the first row will come, and forecasts outlast the
 test('the sun and UV are on the place’s clock', async ({ page }) => {
   await openApp(page, { places, path: '/nerd/sun', options: { scenario: 'fair' } });
   await expect(page.getByTestId('sun-event').first()).toHaveText(/Sunrise5:5\d am/);
-  await expect(page.getByTestId('uv')).toContainText(/\d+, very highThe peak today, at (12|1) pm/);
+  await expect(page.getByTestId('uv')).toContainText(
+    /\d+, very highThe peak today, (at|between) (12|1) pm/,
+  );
 });
 
 test('the sun and moon still show when UV fails, also under the midnight sun', async ({ page }) => {

@@ -48,6 +48,16 @@ test('the peak names its date, which may be tomorrow or long past', () => {
   expect(on('2026-07-12').when).toBe('The peak on Jul 9, at 1 pm');
 });
 
+test('a peak that lasts names its first hour and its last', () => {
+  const hours = [2, 3, 3, 3, 2].map((index, hour) => ({
+    time: Date.parse(`2026-07-09T1${5 + hour}:00Z`),
+    index,
+  }));
+  expect(uvWords(hours, '2026-07-09', 'America/Chicago').when).toBe(
+    'The peak today, between 11 am and 1 pm',
+  );
+});
+
 test('any hour of any date is read on the place’s clock', () =>
   fc.assert(
     fc.asyncProperty(fc.nat(20_000), async (hours) => {
