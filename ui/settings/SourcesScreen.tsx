@@ -18,7 +18,8 @@ export function SourcesScreen() {
         </RowGroup>
       ))}
       <Text variant="caption" centered>
-        Your phone asks these services directly. None of them endorses Plainair.
+        Your phone fetches weather and terrain directly, and the rest comes with the app. None of
+        these sources endorses Plainair.
       </Text>
     </PushedPage>
   );
