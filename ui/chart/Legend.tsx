@@ -1,12 +1,15 @@
 /** Names each of a chart's colors, by a small sample of its mark. */
 import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import { SPACE } from '../../theme';
 import { Text } from '../Text';
+
+const TRIANGLES = { up: 'M4 0.5L8 7.5H0Z', down: 'M4 7.5L8 0.5H0Z' };
 
 export interface LegendItem {
   label: string;
   color: string;
-  shape?: 'line' | 'dash' | 'block' | 'dot';
+  shape?: 'line' | 'dash' | 'block' | 'dot' | 'up' | 'down';
 }
 
 export function Legend({ items }: { items: LegendItem[] }) {
@@ -25,6 +28,13 @@ export function Legend({ items }: { items: LegendItem[] }) {
 }
 
 export function Swatch({ color, shape = 'line' }: Omit<LegendItem, 'label'>) {
+  if (shape === 'up' || shape === 'down') {
+    return (
+      <Svg width={8} height={8}>
+        <Path d={TRIANGLES[shape]} fill={color} />
+      </Svg>
+    );
+  }
   const piece = <View style={[styles[shape], { backgroundColor: color }]} />;
   return (
     <View style={styles.swatch}>

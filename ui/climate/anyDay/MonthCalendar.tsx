@@ -1,4 +1,4 @@
-/** A month as a calendar: each day's high and low, tinted by how far it was from normal. */
+/** A month as a calendar: each day's high and low, marked and tinted by how far it was from normal. */
 import { range } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +13,7 @@ import { RoundButton } from '../../buttons';
 import { Card } from '../../Card';
 import { Legend, Swatch } from '../../chart/Legend';
 import { Text } from '../../Text';
+import { TextScaleLimit } from '../../textScale';
 import { Touchable } from '../../Touchable';
 import { useClimate } from '../context';
 
@@ -20,6 +21,7 @@ const WEEKDAYS = ['S', 'M', 'T', 'W', 'T', 'F', 'S'];
 const DEEPEST_TINT_DEGREES = 15;
 /** Seven columns cannot grow with the text. */
 const MAX_SCALE = 1.2;
+const GRID_INSET = 2;
 
 export interface MonthCalendarProps {
   figures: DayFigures;
@@ -32,7 +34,7 @@ export function MonthCalendar({
   limits,
   onPick,
 }: MonthCalendarProps) {
-  const { voice, colors, ink } = useClimate();
+  const { voice, ink } = useClimate();
   const name = dayText(day, 'MMMM YYYY');
   const { sentence, detail } = periodHeadline(
     voice,
@@ -54,55 +56,59 @@ export function MonthCalendar({
   );
 
   return (
-    <Card>
-      <View style={styles.header}>
-        {arrow('back', 'Previous month', -1, calendar[0]!.day - 1)}
-        <Text variant="strong" role="heading" centered style={styles.column}>
-          {name}
-        </Text>
-        {arrow('forward', 'Next month', 1, calendar.at(-1)!.day + 1)}
-      </View>
-      <View style={styles.grid}>
-        <View aria-hidden style={styles.week}>
-          {WEEKDAYS.map((letter, column) => (
-            <Text key={column} variant="unit" centered style={styles.column}>
-              {letter}
-            </Text>
-          ))}
+    <View style={styles.frame}>
+      <Card>
+        <View style={styles.header}>
+          {arrow('back', 'Previous month', -1, calendar[0]!.day - 1)}
+          <Text variant="strong" role="heading" centered style={styles.column}>
+            {name}
+          </Text>
+          {arrow('forward', 'Next month', 1, calendar.at(-1)!.day + 1)}
         </View>
-        {range(-blanks, calendar.length, WEEKDAYS.length).map((start) => (
-          <View key={start} style={styles.week}>
-            {WEEKDAYS.map((_, column) => {
-              const cell = calendar[start + column];
-              return (
-                <View key={column} style={styles.column}>
-                  {cell && (
-                    <DayCell
-                      cell={cell}
-                      isPicked={cell.day === day}
-                      onPress={isWithin(limits, cell.day) ? () => onPick(cell.day) : undefined}
-                    />
-                  )}
-                </View>
-              );
-            })}
+        <TextScaleLimit value={MAX_SCALE}>
+          <View style={styles.grid}>
+            <View aria-hidden style={styles.week}>
+              {WEEKDAYS.map((letter, column) => (
+                <Text key={column} variant="unit" centered style={styles.column}>
+                  {letter}
+                </Text>
+              ))}
+            </View>
+            {range(-blanks, calendar.length, WEEKDAYS.length).map((start) => (
+              <View key={start} style={styles.week}>
+                {WEEKDAYS.map((_, column) => {
+                  const cell = calendar[start + column];
+                  return (
+                    <View key={column} style={styles.column}>
+                      {cell && (
+                        <DayCell
+                          cell={cell}
+                          isPicked={cell.day === day}
+                          onPress={isWithin(limits, cell.day) ? () => onPick(cell.day) : undefined}
+                        />
+                      )}
+                    </View>
+                  );
+                })}
+              </View>
+            ))}
           </View>
-        ))}
-      </View>
-      <Legend
-        items={[
-          { label: `Above ${normalWord(voice, 'mean')}`, color: colors.warmTint, shape: 'block' },
-          { label: 'Below', color: colors.coldTint, shape: 'block' },
-          { label: 'Rain or snow', color: ink('precip'), shape: 'dot' },
-        ]}
-      />
-      <View>
-        <Text variant="row">{sentence}.</Text>
-        <Text variant="small" tone="muted">
-          {detail} {precipitationText(voice, month)}
-        </Text>
-      </View>
-    </Card>
+        </TextScaleLimit>
+        <Legend
+          items={[
+            { label: `Above ${normalWord(voice, 'mean')}`, color: ink('high'), shape: 'up' },
+            { label: 'Below', color: ink('low'), shape: 'down' },
+            { label: 'Rain or snow', color: ink('precip'), shape: 'dot' },
+          ]}
+        />
+        <View>
+          <Text variant="row">{sentence}.</Text>
+          <Text variant="small" tone="muted">
+            {detail} {precipitationText(voice, month)}
+          </Text>
+        </View>
+      </Card>
+    </View>
   );
 }
 
@@ -120,8 +126,9 @@ function DayCell({
     [-DEEPEST_TINT_DEGREES, 0, DEEPEST_TINT_DEGREES],
     [colors.coldTint, colors.inset, colors.warmTint],
   ).clamp(true);
+  const departure = Math.round(cell.departure ?? 0);
   const paint = {
-    backgroundColor: onPress && tint(cell.departure ?? 0),
+    backgroundColor: onPress && tint(departure),
     borderColor: isPicked ? colors.heading : colors.card,
   };
   return (
@@ -132,17 +139,19 @@ function DayCell({
       style={[styles.cell, paint]}
     >
       <View style={styles.date}>
-        <Text variant="unit" tone={onPress ? 'body' : 'muted'} maxFontSizeMultiplier={MAX_SCALE}>
+        <Text variant="unit" tone={onPress ? 'body' : 'muted'} style={styles.number}>
           {dayText(cell.day, 'D')}
         </Text>
         {(cell.precip ?? 0) > TRACE && <Swatch color={ink('precip')} shape="dot" />}
+        {departure > 0 && <Swatch color={ink('high')} shape="up" />}
+        {departure < 0 && <Swatch color={ink('low')} shape="down" />}
       </View>
       {onPress && (
         <>
-          <Text variant="label" centered maxFontSizeMultiplier={MAX_SCALE}>
+          <Text variant="label" centered>
             {text('high', cell.high)}
           </Text>
-          <Text variant="caption" tone="body" centered maxFontSizeMultiplier={MAX_SCALE}>
+          <Text variant="caption" tone="body" centered>
             {text('low', cell.low)}
           </Text>
         </>
@@ -152,16 +161,18 @@ function DayCell({
 }
 
 const styles = StyleSheet.create({
+  // On the narrowest phones it takes most of the page's margins, so that each day fits a thumb.
+  frame: {
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: WEEKDAYS.length * TOUCH_SIZE + 2 * GRID_INSET,
+  },
   header: { flexDirection: 'row', alignItems: 'center', margin: -SPACE.sm },
   arrow: { width: TOUCH_SIZE, height: TOUCH_SIZE },
-  grid: { marginHorizontal: -SPACE.sm },
+  grid: { marginHorizontal: GRID_INSET - SPACE.lg },
   week: { flexDirection: 'row' },
   column: { flex: 1 },
   cell: { paddingVertical: 3, borderRadius: RADIUS.field, borderWidth: 1.5 },
-  date: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingHorizontal: SPACE.xs,
-  },
+  date: { flexDirection: 'row', alignItems: 'center', gap: 1, paddingHorizontal: 3 },
+  number: { flexGrow: 1 },
 });
