@@ -10,6 +10,8 @@ export const SPRING = { damping: 20, stiffness: 220, mass: 0.6 } as const;
 
 /** Past this, larger system text would leave a word or two on each line. */
 export const MAX_TEXT_SCALE = 2;
+/** Text that starts large stops growing here, where "thunderstorms" still fits across a small phone. */
+export const LARGEST_TEXT = 34;
 
 export const FONT = {
   regular: 'Figtree_400Regular',
@@ -20,7 +22,7 @@ export const FONT = {
 
 export const TYPE = {
   hero: { fontFamily: FONT.heavy, fontSize: 58, lineHeight: 66, letterSpacing: -1.7 },
-  poster: { fontFamily: FONT.bold, fontSize: 36, lineHeight: 42, letterSpacing: -0.7 },
+  poster: { fontFamily: FONT.bold, fontSize: LARGEST_TEXT, lineHeight: 40, letterSpacing: -0.7 },
   title: { fontFamily: FONT.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
   sentence: { fontFamily: FONT.semiBold, fontSize: 27, lineHeight: 32, letterSpacing: -0.3 },
   heading: { fontFamily: FONT.bold, fontSize: 23, lineHeight: 29, letterSpacing: -0.3 },

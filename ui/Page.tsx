@@ -9,6 +9,7 @@ import { SPACE, useTheme } from '../theme';
 import { RoundButton } from './buttons';
 import { useClearance } from './clearance';
 import { Text } from './Text';
+import { LARGE_TEXT_SCALE, TextScaleLimit } from './textScale';
 
 const LONGEST_SPIN_MS = 15_000;
 
@@ -35,6 +36,7 @@ function ScrollBody({ top, bottom, onRefresh, children }: ScrollBodyProps) {
 
   return (
     <ScrollView
+      tabIndex={0}
       contentContainerStyle={[styles.content, { paddingTop: top, paddingBottom: bottom }]}
       keyboardShouldPersistTaps="handled"
       refreshControl={
@@ -96,20 +98,18 @@ export function PushedPage({ title, subtitle, pinned, bodyKey, ...body }: Pushed
   // An Android app that draws edge to edge is not resized for the keyboard, so both need the padding.
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: top }]}>
-      <View style={styles.header}>
-        <RoundButton icon="back" label="Back" onPress={leave} isFloating />
-        <View style={styles.page}>
-          <Text variant="heading" role="heading">
-            {title}
-          </Text>
-          {subtitle !== undefined && (
-            <Text variant="caption" numberOfLines={1}>
-              {subtitle}
+      <TextScaleLimit value={LARGE_TEXT_SCALE}>
+        <View style={styles.header}>
+          <RoundButton icon="back" label="Back" onPress={leave} isFloating />
+          <View style={styles.page}>
+            <Text variant="heading" role="heading">
+              {title}
             </Text>
-          )}
+            {subtitle !== undefined && <Text variant="caption">{subtitle}</Text>}
+          </View>
         </View>
-      </View>
-      {pinned}
+        {pinned}
+      </TextScaleLimit>
       <ScrollBody key={bodyKey} top={SPACE.sm} bottom={bottom + SPACE.lg} {...body} />
     </KeyboardAvoidingView>
   );

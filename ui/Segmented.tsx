@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, TOUCH_SIZE, useTheme } from '../theme';
 import { Text } from './Text';
+import { useIsTextLarge } from './textScale';
 import { Touchable } from './Touchable';
 
 const TRACK_INSET = 3;
@@ -14,7 +15,7 @@ export interface SegmentedProps<T extends string> {
   onChange(value: T): void;
 }
 
-/** A choice of one among a few. The options wrap when large text needs the room. */
+/** A choice of one among a few. The options stack when large text needs the room. */
 export function Segmented<T extends string>({
   label,
   options,
@@ -22,6 +23,7 @@ export function Segmented<T extends string>({
   onChange,
 }: SegmentedProps<T>) {
   const { colors } = useTheme();
+  const isStacked = useIsTextLarge();
   const chosen = { backgroundColor: colors.raised, borderColor: colors.accent };
   return (
     <View
@@ -35,7 +37,7 @@ export function Segmented<T extends string>({
           role="radio"
           aria-checked={option === value}
           onPress={() => onChange(option)}
-          style={[styles.option, option === value && chosen]}
+          style={[styles.option, isStacked && styles.stacked, option === value && chosen]}
         >
           <Text variant="label" tone={option === value ? 'heading' : 'muted'} centered>
             {options[option]}
@@ -63,4 +65,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  stacked: { minWidth: '100%' },
 });

@@ -6,7 +6,8 @@ import {
   StyleSheet,
   type TextProps as NativeTextProps,
 } from 'react-native';
-import { MAX_TEXT_SCALE, TYPE, useTheme, type Colors } from '../theme';
+import { LARGEST_TEXT, TYPE, useTheme, type Colors } from '../theme';
+import { TextScaleLimit } from './textScale';
 
 type Variant = keyof typeof TYPE;
 
@@ -43,7 +44,8 @@ export function Text(props: TextProps) {
   const { colors } = useTheme();
   const isInText = use(IsInText);
   const ink = color ?? colors[tone ?? DEFAULT_TONES[variant] ?? 'heading'];
-  const maxScale = props.maxFontSizeMultiplier ?? MAX_TEXT_SCALE;
+  const roomToGrow = Math.max(LARGEST_TEXT / TYPE[variant].fontSize, 1);
+  const maxScale = props.maxFontSizeMultiplier ?? Math.min(use(TextScaleLimit), roomToGrow);
   const line = Platform.OS === 'android' && androidLineHeight(variant, maxScale, isInText);
   return (
     <NativeText

@@ -5,6 +5,7 @@ import { SPACE, TOUCH_SIZE, useTheme } from '../theme';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useIsTextLarge } from './textScale';
 import { Touchable, type TouchableProps } from './Touchable';
 
 export function Divider() {
@@ -49,9 +50,12 @@ export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checke
 
 export function ListRow(props: ListRowProps) {
   const { label, hint, value, icon, trailing, isDimmed, onPress, ...rest } = props;
+  // Large words need the room that the icon takes.
+  const isTight = useIsTextLarge();
+  const style = [styles.row, isTight && styles.tight];
   const content = (
     <>
-      {icon && <Icon name={icon} tone={isDimmed ? 'muted' : 'accent'} />}
+      {icon && !isTight && <Icon name={icon} tone={isDimmed ? 'muted' : 'accent'} />}
       <View style={styles.words}>
         <View style={styles.labels}>
           <Text variant={isDimmed ? 'body' : 'row'} tone={isDimmed ? 'muted' : 'heading'}>
@@ -73,11 +77,11 @@ export function ListRow(props: ListRowProps) {
     </>
   );
   return onPress ? (
-    <Touchable onPress={onPress} style={styles.row} {...rest}>
+    <Touchable onPress={onPress} style={style} {...rest}>
       {content}
     </Touchable>
   ) : (
-    <View style={styles.row} {...rest}>
+    <View style={style} {...rest}>
       {content}
     </View>
   );
@@ -95,6 +99,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.md,
   },
+  tight: { gap: SPACE.xs, paddingRight: SPACE.md },
   words: {
     flex: 1,
     flexDirection: 'row',

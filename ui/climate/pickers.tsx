@@ -56,7 +56,7 @@ export interface ChoiceGridProps {
 export function ChoiceGrid({ choices, labelOf, columns, current, onPick }: ChoiceGridProps) {
   const { colors } = useTheme();
   const textScale = useTextScale();
-  const width = `${Math.floor(100 / Math.round(columns / textScale))}%` as const;
+  const width = `${Math.floor(100 / Math.floor(columns / Math.max(textScale, 1)))}%` as const;
   return (
     <View style={styles.grid}>
       {choices.map((choice) => (

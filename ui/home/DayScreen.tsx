@@ -18,6 +18,7 @@ import { PushedPage } from '../Page';
 import { SkyPicture } from '../SkyPicture';
 import { Loaded } from '../statusCards';
 import { Text } from '../Text';
+import { useIsTextLarge } from '../textScale';
 import { HourCells } from './HourCells';
 
 export function DayScreen({ place }: { place: Place }) {
@@ -54,11 +55,12 @@ export function DayScreen({ place }: { place: Place }) {
 
 function PeriodSummary({ period: { shortText, isDaytime, temp } }: { period: ForecastPeriod }) {
   const { look } = useTheme();
+  const flexBasis = useIsTextLarge() ? '100%' : '60%';
   const extreme = isDaytime ? 'high' : 'low';
   return (
     <View accessible style={styles.summary}>
       <SkyPicture sky={skyOf(shortText)} isNight={!isDaytime} size={44} />
-      <View style={styles.words}>
+      <View style={[styles.words, { flexBasis }]}>
         <Text variant="strong">{inSentenceCase(shortText)}</Text>
         <Text variant="label" tone="muted">
           {QUANTITIES[extreme].name}{' '}
@@ -75,6 +77,6 @@ function PeriodSummary({ period: { shortText, isDaytime, temp } }: { period: For
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  words: { flex: 1 },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.md },
+  words: { flexGrow: 1 },
 });

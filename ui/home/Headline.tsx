@@ -22,8 +22,8 @@ export function Headline({ outlook, isBare }: { outlook: Outlook; isBare: boolea
           {sentence}
         </Text>
       )}
-      <View style={styles.now}>
-        <View style={styles.temperatureAndSky}>
+      <View>
+        <View style={styles.now}>
           <View testID="temperature" accessible style={styles.temperature}>
             <Text variant="hero" color={ON_SKY.text}>
               {formatNumber('temp', current.temp, units)}
@@ -34,9 +34,9 @@ export function Headline({ outlook, isBare }: { outlook: Outlook; isBare: boolea
               </Text>
             )}
           </View>
-          {!isBare && <Summary outlook={outlook} />}
+          {!isBare && <SkyPicture sky={sky} isNight={isNight} size={72} isOnSky />}
         </View>
-        {!isBare && <SkyPicture sky={sky} isNight={isNight} size={76} isOnSky />}
+        {!isBare && <Summary outlook={outlook} />}
       </View>
       {!isBare && (
         <View style={styles.readings}>
@@ -68,7 +68,7 @@ function Summary({ outlook: { current, days } }: { outlook: Outlook }) {
   return (
     <View style={styles.summary}>
       {current.text !== null && (
-        <Text variant="label" color={ON_SKY.text}>
+        <Text variant="label" color={ON_SKY.text} style={styles.condition}>
           {inSentenceCase(current.text)}
         </Text>
       )}
@@ -81,16 +81,11 @@ function Summary({ outlook: { current, days } }: { outlook: Outlook }) {
 
 const styles = StyleSheet.create({
   bare: { flexGrow: 1, justifyContent: 'center', gap: SPACE.xxl },
-  now: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
-  temperatureAndSky: { flexGrow: 1, flexBasis: '60%' },
-  temperature: { flexDirection: 'row', flexWrap: 'wrap' },
+  now: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  temperature: { flexDirection: 'row' },
   degrees: { marginTop: SPACE.sm, marginLeft: 2 },
   summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.sm },
+  condition: { maxWidth: '100%' },
   readings: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -14,7 +14,11 @@ import { Figure } from '../Figure';
 import { Icon } from '../Icon';
 import { SkyPicture } from '../SkyPicture';
 import { Text } from '../Text';
+import { useTextScale } from '../textScale';
 import { Chance } from './Chance';
+
+/** At ordinary text size. */
+const CELL_WIDTH = 72;
 
 export interface HourCellsProps {
   title: string;
@@ -45,6 +49,7 @@ export function HourCells({ title, hours, clock }: HourCellsProps) {
 function HourCell({ hour, clock }: { hour: ForecastHour; clock: Clock }) {
   const { look, colors } = useTheme();
   const units = useUnits();
+  const minWidth = CELL_WIDTH * useTextScale();
   const { temp, windFrom } = hour;
   const isNow = hour.start <= clock.now;
   return (
@@ -53,7 +58,7 @@ function HourCell({ hour, clock }: { hour: ForecastHour; clock: Clock }) {
       accessible
       role="img"
       aria-label={spokenHour(hour, clock, units)}
-      style={[styles.cell, isNow && { backgroundColor: colors.accentWash }]}
+      style={[styles.cell, { minWidth }, isNow && { backgroundColor: colors.accentWash }]}
     >
       <Text variant="label" tone={isNow ? 'accent' : 'muted'}>
         {hourName(hour, clock)}
@@ -81,7 +86,6 @@ function HourCell({ hour, clock }: { hour: ForecastHour; clock: Clock }) {
 const styles = StyleSheet.create({
   strip: { paddingHorizontal: SPACE.md },
   cell: {
-    minWidth: 72,
     marginBottom: SPACE.md,
     paddingHorizontal: SPACE.xs,
     paddingVertical: SPACE.sm,

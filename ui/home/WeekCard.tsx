@@ -2,7 +2,7 @@
 import { extent } from 'd3-array';
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ForecastDay } from '../../core/forecast/days';
 import { dayName, spokenDay } from '../../core/forecast/labels';
 import { weekLine } from '../../core/forecast/weekLine';
@@ -10,12 +10,13 @@ import { QUANTITIES } from '../../core/quantities';
 import { temperatureFill } from '../../core/temperatureRamp';
 import { formatDate, type IsoDate } from '../../core/time';
 import { useUnits } from '../../state/userData';
-import { MAX_TEXT_SCALE, RADIUS, SPACE, useTheme } from '../../theme';
+import { RADIUS, SPACE, useTheme } from '../../theme';
 import { Card } from '../Card';
 import { Figure } from '../Figure';
 import { Divider } from '../rows';
 import { SkyPicture } from '../SkyPicture';
 import { Text } from '../Text';
+import { useTextScale } from '../textScale';
 import { Touchable } from '../Touchable';
 import { Chance } from './Chance';
 
@@ -47,7 +48,7 @@ export function WeekCard({ days, today }: { days: ForecastDay[]; today: IsoDate 
 function DayRow({ day, today, scale }: { day: ForecastDay; today: IsoDate; scale: Scale }) {
   const { look } = useTheme();
   const units = useUnits();
-  const textScale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
+  const textScale = useTextScale();
   const column = (name: keyof typeof COLUMN_WIDTHS) => ({
     minWidth: COLUMN_WIDTHS[name] * textScale,
   });

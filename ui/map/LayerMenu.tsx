@@ -52,7 +52,11 @@ function Toggles({ onClose }: { onClose(): void }) {
   return (
     <View style={[styles.sheet, { paddingTop: belowPlacePill, paddingBottom: aboveTabDock }]}>
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-      <View style={[styles.card, { backgroundColor: colors.floating }]}>
+      <View
+        role="group"
+        aria-label="Layers"
+        style={[styles.card, { backgroundColor: colors.floating }]}
+      >
         <ScrollView alwaysBounceVertical={false} style={styles.clip}>
           {MAP_LAYERS.map((layer) => {
             const isOn = mapLayers.includes(layer);

@@ -60,7 +60,7 @@ export function Markers({
 
   const ink = { backgroundColor: colors.heading, borderColor: colors.card };
   return (
-    <View style={styles.sheet}>
+    <View testID="markers" style={styles.sheet}>
       <View aria-hidden>
         {labels.map(({ name, ...at }) => (
           <Anchor key={name} at={at}>

@@ -11,6 +11,7 @@ import { useServices } from '../../state/services';
 import { useSettings } from '../../state/userData';
 import { RADIUS, SHADOW, SPACE, useTheme } from '../../theme';
 import { useClearance } from '../clearance';
+import { LARGE_TEXT_SCALE, TextScaleLimit } from '../textScale';
 import { LayerMenu } from './LayerMenu';
 import { Legends } from './Legends';
 import { MapCanvas } from './MapCanvas';
@@ -80,18 +81,20 @@ export function StateMap({ place, atlas: opened, size, active }: StateMapProps) 
         pin={{ point: pin, name: place.town, rain: weather.pinRain, onOpen: () => openSpot(pin) }}
         spot={spot}
       />
-      <MapHeader code={hasTitle ? model.code : null} onReset={view.reset}>
-        <MapNotice terrain={terrain} weather={weather} zone={place.timeZone} />
-      </MapHeader>
-      <View style={[styles.foot, { bottom: aboveTabDock }]}>
-        {!spot && <MapCredits isLoading={model.detail === 'flat' && !terrain.hasFailed} />}
-        <View style={[styles.panel, { backgroundColor: colors.floating }]}>
-          {!spot && <Legends legends={weather.legends} />}
-          <View onLayout={({ nativeEvent }) => setTimeBarHeight(nativeEvent.layout.height)}>
-            <TimeBar weather={weather} zone={place.timeZone} />
+      <TextScaleLimit value={LARGE_TEXT_SCALE}>
+        <MapHeader code={hasTitle ? model.code : null} onReset={view.reset}>
+          <MapNotice terrain={terrain} weather={weather} zone={place.timeZone} />
+        </MapHeader>
+        <View style={[styles.foot, { bottom: aboveTabDock }]}>
+          {!spot && <MapCredits isLoading={model.detail === 'flat' && !terrain.hasFailed} />}
+          <View style={[styles.panel, { backgroundColor: colors.floating }]}>
+            {!spot && <Legends legends={weather.legends} />}
+            <View onLayout={({ nativeEvent }) => setTimeBarHeight(nativeEvent.layout.height)}>
+              <TimeBar weather={weather} zone={place.timeZone} />
+            </View>
           </View>
         </View>
-      </View>
+      </TextScaleLimit>
       {spot && active && (
         <SpotCard
           atlas={atlas}

@@ -7,8 +7,8 @@ import { Card } from '../Card';
 import { Text } from '../Text';
 import { WideTable } from './WideTable';
 
-/** "WATCHES/WARNINGS/ADVISORIES" is wider than a small phone. */
-const breakAfterSlashes = (title: string) => title.replace(/\//g, '/\u200B');
+/** Words joined as in "WATCHES/WARNINGS" or "TONIGHT...CLOUDY" can be wider than a small phone. */
+const allowBreaks = (text: string) => text.replace(/(\/|\.\.\.)(?=[a-z]{3})/gi, '$1\u200B');
 
 export function SectionCard({ title, period, blocks }: Section) {
   const content = blocks.map((block, index) => (
@@ -19,7 +19,7 @@ export function SectionCard({ title, period, blocks }: Section) {
     <Card>
       <View>
         <Text variant="strong" tone="accent" role="heading">
-          {breakAfterSlashes(title)}
+          {allowBreaks(title)}
         </Text>
         {period !== null && <Text variant="caption">{period}</Text>}
       </View>
@@ -39,7 +39,7 @@ function BlockView({ block, isAside }: { block: Block; isAside: boolean }) {
     case 'paragraph':
       return (
         <Text selectable variant={isAside ? 'small' : 'body'} tone={isAside ? 'muted' : 'body'}>
-          {block.text}
+          {allowBreaks(block.text)}
         </Text>
       );
     case 'item':
@@ -47,7 +47,7 @@ function BlockView({ block, isAside }: { block: Block; isAside: boolean }) {
         <View accessible style={styles.item}>
           <Text tone="accent">{block.marker}</Text>
           <Text selectable style={styles.itemText}>
-            {block.text}
+            {allowBreaks(block.text)}
           </Text>
         </View>
       );

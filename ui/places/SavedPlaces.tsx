@@ -7,11 +7,12 @@ import { deletePlace, movePlace, restorePlace } from '../../core/places/savedPla
 import { STATE_NAMES } from '../../core/places/states';
 import { useServices } from '../../state/services';
 import { useActivePlace, usePlaces } from '../../state/userData';
-import { RADIUS, SPACE } from '../../theme';
+import { RADIUS, SPACE, TOUCH_SIZE } from '../../theme';
 import { RoundButton } from '../buttons';
 import { Icon } from '../Icon';
 import { RowGroup } from '../rows';
 import { Text } from '../Text';
+import { useIsTextLarge } from '../textScale';
 import { Touchable } from '../Touchable';
 import { DraggableRow, type Drag } from './DraggableRow';
 import { RenameDialog } from './RenameDialog';
@@ -21,6 +22,7 @@ export function SavedPlaces({ onChoose }: { onChoose(place: Place): void }) {
   const services = useServices();
   const places = usePlaces();
   const active = useActivePlace();
+  const isStacked = useIsTextLarge();
   const drag = useSharedValue<Drag | null>(null);
   const [renaming, setRenaming] = useState<Place | null>(null);
   const [deleted, setDeleted] = useState<Place | null>(null);
@@ -58,7 +60,8 @@ export function SavedPlaces({ onChoose }: { onChoose(place: Place): void }) {
                   isActive={place === active}
                   onPress={() => onChoose(place)}
                 />
-                <View style={styles.actions}>
+                <View style={[styles.actions, isStacked && styles.ownLine]}>
+                  {place === active && <Icon name="check" size={18} tone="accent" weight="bold" />}
                   <RoundButton
                     icon="edit"
                     tone="muted"
@@ -101,30 +104,27 @@ function PlaceChoice(props: { place: Place; isActive: boolean; onPress(): void }
       onPress={onPress}
       style={styles.choice}
     >
-      <View style={styles.words}>
-        <Text variant="row" tone={isActive ? 'accent' : 'heading'}>
-          {place.name}
-        </Text>
-        <Text variant="caption">
-          {place.name === ownName ? STATE_NAMES[place.stateCode] : ownName}
-        </Text>
-      </View>
-      {isActive && <Icon name="check" size={18} tone="accent" weight="bold" />}
+      <Text variant="row" tone={isActive ? 'accent' : 'heading'}>
+        {place.name}
+      </Text>
+      <Text variant="caption">
+        {place.name === ownName ? STATE_NAMES[place.stateCode] : ownName}
+      </Text>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   choice: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: TOUCH_SIZE,
     minHeight: 62,
     paddingVertical: SPACE.sm,
     paddingRight: SPACE.xs,
     borderRadius: RADIUS.tile,
-    flexDirection: 'row',
-    alignItems: 'center',
+    justifyContent: 'center',
   },
-  words: { flex: 1 },
-  actions: { flexDirection: 'row' },
+  actions: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+  ownLine: { width: '100%' },
 });

@@ -1,7 +1,9 @@
+import { use } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { MAX_TEXT_SCALE, RADIUS, SHADOW, SPACE, TOUCH_SIZE, TYPE, useTheme } from '../../theme';
+import { RADIUS, SHADOW, SPACE, TOUCH_SIZE, TYPE, useTheme } from '../../theme';
 import { RoundButton } from '../buttons';
 import { Icon } from '../Icon';
+import { TextScaleLimit } from '../textScale';
 
 export interface SearchFieldProps {
   text: string;
@@ -25,7 +27,7 @@ export function SearchField({ text, onChange }: SearchFieldProps) {
         enterKeyHint="search"
         keyboardAppearance={look}
         selectionColor={colors.accent}
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        maxFontSizeMultiplier={use(TextScaleLimit)}
         style={[
           styles.input,
           { color: colors.heading, backgroundColor: colors.card, outlineColor: colors.accent },

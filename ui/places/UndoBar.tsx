@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
-import { RADIUS, SPACE, TOUCH_SIZE } from '../../theme';
+import { MAX_TEXT_SCALE, RADIUS, SPACE, TOUCH_SIZE } from '../../theme';
 
 export interface UndoBarProps {
   text: string;
@@ -9,10 +9,21 @@ export interface UndoBarProps {
 }
 
 export function UndoBar({ text, onUndo, onDismiss }: UndoBarProps) {
-  const action = { label: 'Undo', onPress: onUndo, contentStyle: styles.action };
+  const action = {
+    label: 'Undo',
+    onPress: onUndo,
+    maxFontSizeMultiplier: MAX_TEXT_SCALE,
+    contentStyle: styles.action,
+  };
   return (
     <Portal>
-      <Snackbar visible action={action} onDismiss={onDismiss} style={styles.bar}>
+      <Snackbar
+        visible
+        action={action}
+        onDismiss={onDismiss}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        style={styles.bar}
+      >
         {text}
       </Snackbar>
     </Portal>

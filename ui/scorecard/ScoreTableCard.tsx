@@ -1,13 +1,14 @@
 /** One scored quantity, a row a date. With large text the figures drop below their date. */
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { QUANTITIES, unitOf } from '../../core/quantities';
 import type { ScoreTable } from '../../core/scorecard/score';
 import { rowWords, SCORED_QUANTITIES } from '../../core/scorecard/words';
 import { useUnits } from '../../state/userData';
-import { MAX_TEXT_SCALE, SPACE, useTheme } from '../../theme';
+import { SPACE, useTheme } from '../../theme';
 import { Card } from '../Card';
 import { Divider } from '../rows';
 import { Text } from '../Text';
+import { useTextScale } from '../textScale';
 
 /** At ordinary text size. */
 const WIDTHS = { date: 86, figures: 168 };
@@ -17,7 +18,7 @@ const MAX_HEADING_SCALE = 1.5;
 export function ScoreTableCard({ table: { scored, rows } }: { table: ScoreTable }) {
   const { look } = useTheme();
   const units = useUnits();
-  const textScale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
+  const textScale = useTextScale();
   const quantity = SCORED_QUANTITIES[scored].value;
   const { name, color } = QUANTITIES[quantity];
   const dateColumn = { width: WIDTHS.date * textScale };

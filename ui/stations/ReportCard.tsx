@@ -1,13 +1,14 @@
 /** A coded report as it was sent, then each of its groups beside its meaning. */
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { CodedReport, DecodedLine, DecodedPart, Reader } from '../../core/aviation/types';
 import { formatAge } from '../../core/time';
 import { useNow } from '../../state/clock';
 import { useUnits } from '../../state/userData';
-import { MAX_TEXT_SCALE, RADIUS, SPACE, useTheme } from '../../theme';
+import { RADIUS, SPACE, useTheme } from '../../theme';
 import { Card } from '../Card';
 import { CodeText } from '../CodeText';
 import { Text } from '../Text';
+import { useTextScale } from '../textScale';
 
 /** Fits a wind with gusts. It grows with the text, until the meaning moves underneath. */
 const CODE_WIDTH = 88;
@@ -58,7 +59,7 @@ const keepUnitsWithFigures = (text: string) => text.replace(/(\d) /g, '$1\u00A0'
 
 function Line({ code, meaning }: DecodedLine) {
   const isKnown = meaning !== null;
-  const width = CODE_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
+  const width = CODE_WIDTH * useTextScale();
   return (
     <View accessible testID="decoded-line" style={styles.line}>
       <CodeText tone={isKnown ? 'accent' : 'warning'} style={{ width }}>

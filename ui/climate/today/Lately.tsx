@@ -15,6 +15,7 @@ import { RADIUS, SPACE } from '../../../theme';
 import { Card } from '../../Card';
 import { Divider } from '../../rows';
 import { Text } from '../../Text';
+import { useIsTextLarge } from '../../textScale';
 import { useClimate } from '../context';
 
 const DOT_SIZE = 10;
@@ -56,8 +57,9 @@ function Cell({ comparison }: { comparison: Comparison }) {
   const { voice, colors, text, ink } = useClimate();
   const { measure, value, normal, rank, isComplete } = comparison;
   const color = ink(measure === 'mean' && rank?.end === 'bottom' ? 'low' : measure);
+  const flexBasis = useIsTextLarge() ? '100%' : '40%';
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, { flexBasis }]}>
       <Text variant="figure">{text(measure, value)}</Text>
       {!isComplete && <Text variant="caption">{gapText(comparison)}</Text>}
       {isComplete && value !== null && normal !== null && (
@@ -88,8 +90,8 @@ function Cell({ comparison }: { comparison: Comparison }) {
 const styles = StyleSheet.create({
   note: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
   row: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
-  cells: { flexDirection: 'row', gap: SPACE.lg },
-  cell: { flex: 1 },
+  cells: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.lg },
+  cell: { flexGrow: 1 },
   scale: {
     height: SPACE.xs,
     marginVertical: 6,
