@@ -1,17 +1,12 @@
 /** What the first frame needs, read from the store while the splash is still up. */
 import { forecastResource, hourlyResource, observationsResource } from './forecast/resources';
-import { activePlace, placesOf } from './places/savedPlaces';
+import { loadUser } from './places/savedPlaces';
 import type { DataServices } from './services';
-import { settingsOf } from './settings';
 import { cacheOf } from './storage/cache';
 
 /** Makes no request. Rejects only when the user's own data cannot be read. */
 export async function readForLaunch(services: DataServices): Promise<void> {
-  const [settings, places] = await Promise.all([
-    settingsOf(services).load(),
-    placesOf(services).load(),
-  ]);
-  const place = activePlace(places, settings.activePlaceId);
+  const { active: place } = await loadUser(services);
   if (!place) return;
   const cache = cacheOf(services);
   await Promise.all([

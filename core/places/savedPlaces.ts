@@ -37,6 +37,15 @@ export const placesOf = oncePer(
 export const activePlace = (places: Place[], activePlaceId: string | null): Place | null =>
   places.find((place) => place.id === activePlaceId) ?? places[0] ?? null;
 
+/** For work that runs outside the screens, which may come before the first read. */
+export async function loadUser(services: DataServices) {
+  const [settings, places] = await Promise.all([
+    settingsOf(services).load(),
+    placesOf(services).load(),
+  ]);
+  return { settings, places, active: activePlace(places, settings.activePlaceId) };
+}
+
 /** The device's own place always comes first. */
 const changePlaces = (services: DataServices, change: (places: Place[]) => Place[]) =>
   placesOf(services).update((places) =>
@@ -58,9 +67,8 @@ export const savePlace = (services: DataServices, place: Place) =>
 export async function deletePlace(services: DataServices, id: string): Promise<void> {
   if (id === DEVICE_PLACE_ID) await changeSettings(services, { locationMode: 'manual' });
   await changePlaces(services, (places) => places.filter((place) => place.id !== id));
-  const places = await placesOf(services).load();
-  const { activePlaceId } = await settingsOf(services).load();
-  await changeSettings(services, { activePlaceId: activePlace(places, activePlaceId)?.id ?? null });
+  const { active } = await loadUser(services);
+  await changeSettings(services, { activePlaceId: active?.id ?? null });
 }
 
 /** Puts a deleted place back where it was. */

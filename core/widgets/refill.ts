@@ -7,11 +7,10 @@ import { FORECAST_TTL_MIN, forecastResource, hourlyResource } from '../forecast/
 import { inTurn } from '../inTurn';
 import { oncePer } from '../oncePer';
 import type { Place } from '../places/place';
-import { activePlace, placesOf } from '../places/savedPlaces';
+import { loadUser } from '../places/savedPlaces';
 import type { StateCode } from '../places/states';
 import { feedScorecard } from '../scorecard/feed';
 import type { WidgetHost, WidgetServices } from '../services';
-import { settingsOf } from '../settings';
 import { cacheOf, isFresh, type Resource } from '../storage/cache';
 import { nowcastsResource, pictureResource } from './radarResources';
 import { fetchWeather } from './storedWeather';
@@ -42,8 +41,7 @@ const mostDue = <Subject>(chores: Chore<Subject>[], now: number, atMost: number)
 
 /** Where the platform cannot tell which widgets are in use, any place may be shown. */
 async function survey(services: WidgetServices, kinds: readonly WidgetKind[]) {
-  const places = await placesOf(services).load();
-  const active = activePlace(places, (await settingsOf(services).load()).activePlaceId);
+  const { places, active } = await loadUser(services);
   const surface = await services.widgets.surface();
   const onWidgets = (await surface.placed())
     ?.filter(({ kind }) => kinds.includes(kind))

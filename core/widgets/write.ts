@@ -2,10 +2,9 @@
 import { inTurn } from '../inTurn';
 import { oncePer } from '../oncePer';
 import { placeKey, type Place } from '../places/place';
-import { activePlace, placesOf } from '../places/savedPlaces';
+import { loadUser } from '../places/savedPlaces';
 import type { Units } from '../quantities';
 import type { WidgetServices } from '../services';
-import { settingsOf } from '../settings';
 import { runSliced } from '../slices';
 import { cacheOf } from '../storage/cache';
 import { startOfHour } from '../time';
@@ -41,8 +40,8 @@ async function cardsOf(services: WidgetServices, place: Place, units: Units): Pr
 }
 
 async function widgetFeeds(services: WidgetServices): Promise<WidgetFeed[]> {
-  const { activePlaceId, appearance, units, nerdReadings } = await settingsOf(services).load();
-  const places = await placesOf(services).load();
+  const { settings, places, active } = await loadUser(services);
+  const { appearance, units, nerdReadings } = settings;
   const start = startOfHour(services.now());
   const cards: PlaceCards[] = [];
   for (const place of places) cards.push(await cardsOf(services, place, units));
@@ -50,7 +49,7 @@ async function widgetFeeds(services: WidgetServices): Promise<WidgetFeed[]> {
   const feedOf = <Kind extends WidgetKind>(kind: Kind): WidgetFeed<Kind> => ({
     kind,
     places: places.map(({ id, name }) => ({ id, name })),
-    activeId: activePlace(places, activePlaceId)?.id ?? '',
+    activeId: active?.id ?? '',
     appearance,
     units,
     readings: nerdReadings,

@@ -1,8 +1,7 @@
 /** The scorecard takes a week to fill, so the preview can live through one in a moment. */
-import { activePlace, placesOf } from '../../core/places/savedPlaces';
+import { loadUser } from '../../core/places/savedPlaces';
 import { feedScorecard } from '../../core/scorecard/feed';
 import { scoreSheetsOf } from '../../core/scorecard/sheets';
-import { settingsOf } from '../../core/settings';
 import { DAY_MS } from '../../core/time';
 import { previewServices } from '../services';
 
@@ -13,8 +12,7 @@ export async function fillPastWeek(): Promise<void> {
   const now = () => Date.now() - daysAgo * DAY_MS;
   const present = previewServices();
   const past = { ...present, now, fetch: sampleFetch({ now, scenario: 'fair' }) };
-  const { activePlaceId } = await settingsOf(past).load();
-  const place = activePlace(await placesOf(past).load(), activePlaceId);
+  const { active: place } = await loadUser(past);
   if (!place) return;
   for (; daysAgo > 0; daysAgo--) await feedScorecard(past, place);
   // Leaves today's forecast in the cache, in place of yesterday's.

@@ -2,8 +2,7 @@
 import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
-import { placesOf } from '../../core/places/savedPlaces';
-import { settingsOf } from '../../core/settings';
+import { loadUser } from '../../core/places/savedPlaces';
 import { readChoice, type WidgetChoice, type WidgetSetupProps } from '../../core/widgets/choices';
 import { FOLLOW_ACTIVE_PLACE } from '../../core/widgets/types';
 import { ServicesProvider } from '../../state/services';
@@ -36,7 +35,7 @@ function SetupPage(props: WidgetSetupProps) {
   const [saved, setSaved] = useState<WidgetChoice | 'reading' | 'unreadable'>('reading');
 
   useEffect(() => {
-    Promise.all([settingsOf(services).load(), placesOf(services).load()])
+    loadUser(services)
       .then(() => readChoice(services, widgetId))
       .then(setSaved, () => setSaved('unreadable'));
   }, [services, widgetId]);
