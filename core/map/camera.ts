@@ -2,7 +2,9 @@
  * MapLibre's perspective camera, worked out here because both renderers project only the ground
  * plane, and the land stands above it.
  */
+import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
 import { toRadians } from '../geo';
+import { ZOOM_LIMITS } from './baseStyle';
 import type { Camera, ScreenPoint } from './scene';
 import { UNIT_DEGREES, UNIT_METERS, type StagePoint } from './stage';
 import { summitTop, surfaceAt, type StateModel } from './stateModel';
@@ -22,6 +24,16 @@ export interface Size {
 }
 
 export const pointsPerUnit = (zoom: number) => (WORLD_POINTS * 2 ** zoom * UNIT_DEGREES) / 360;
+
+/** The map shifts a layer by points, so a shift in stage units must double with each zoom. */
+export function stageShift(x: number, y: number): ExpressionSpecification {
+  const { minZoom, maxZoom } = ZOOM_LIMITS;
+  const at = (zoom: number): ExpressionSpecification => [
+    'literal',
+    [x * pointsPerUnit(zoom), y * pointsPerUnit(zoom)],
+  ];
+  return ['interpolate', ['exponential', 2], ['zoom'], minZoom, at(minZoom), maxZoom, at(maxZoom)];
+}
 
 /** Converts between the screen and the stage, at a height in scene meters. */
 export function lens({ center, zoom, bearing, pitch }: Camera, { width, height }: Size) {

@@ -2,8 +2,7 @@
 import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
 import { scaleLinear } from 'd3-scale';
 import type { Look } from '../quantities';
-import { ZOOM_LIMITS } from './baseStyle';
-import { pointsPerUnit } from './camera';
+import { stageShift } from './camera';
 import {
   sceneSource,
   shapeFeature,
@@ -11,6 +10,7 @@ import {
   type ScenePart,
   type SceneSource,
 } from './scene';
+import { slabLayer } from './slabs';
 import { terraceTop, type StateModel } from './stateModel';
 
 /** How far water stands above its terrace, as a share of the terrace's thickness. */
@@ -71,31 +71,10 @@ export function landSources(model: StateModel): SceneSource[] {
   ];
 }
 
-type Paint = Extract<SceneLayer, { type: 'fill-extrusion' }>['paint'];
-
-const solid = (id: string, source: string, paint: Paint): SceneLayer => ({
-  id,
-  type: 'fill-extrusion',
-  source,
-  paint: {
-    'fill-extrusion-base': ['get', 'base'],
-    'fill-extrusion-height': ['get', 'top'],
-    'fill-extrusion-vertical-gradient': false,
-    ...paint,
-  },
-});
-
-/** The map shifts a layer by points, so the shift doubles with each zoom to stay put on the land. */
-const shadeShift = Object.values(ZOOM_LIMITS).flatMap((zoom) => [
-  zoom,
-  ['literal', [SHADE.units * pointsPerUnit(zoom), 0]],
-]);
-
 export function landLayers(look: Look, pageColor: string) {
   const { land, water, plinth, shadow, shade } = PALETTES[look];
   const stops = TONES.flatMap((tone, i) => [tone, land[i]!]);
   const byTone = ['interpolate', ['linear'], ['get', 'tone'], ...stops];
-  const byZoom = ['interpolate', ['exponential', 2], ['zoom'], ...shadeShift];
   return {
     beneath: [
       { id: 'page', type: 'background', paint: { 'background-color': pageColor } },
@@ -105,19 +84,19 @@ export function landLayers(look: Look, pageColor: string) {
         source: 'shadow',
         paint: { 'fill-color': shadow, 'fill-antialias': false },
       },
-      solid('plinth', 'plinth', { 'fill-extrusion-color': plinth }),
+      slabLayer('plinth', 'plinth', { 'fill-extrusion-color': plinth }),
     ],
     terraces: [
-      solid('land', 'land', { 'fill-extrusion-color': byTone as ExpressionSpecification }),
+      slabLayer('land', 'land', { 'fill-extrusion-color': byTone as ExpressionSpecification }),
     ],
     upon: [
-      solid('water', 'water', { 'fill-extrusion-color': water }),
+      slabLayer('water', 'water', { 'fill-extrusion-color': water }),
       // Every terrace is lit alike from above, so slopes would look flat without this.
-      solid('shade', 'land', {
+      slabLayer('shade', 'land', {
         'fill-extrusion-color': shade.color,
         'fill-extrusion-opacity': shade.opacity,
         'fill-extrusion-height': ['+', ['get', 'base'], SHADE.meters],
-        'fill-extrusion-translate': byZoom as ExpressionSpecification,
+        'fill-extrusion-translate': stageShift(SHADE.units, 0),
       }),
     ],
   } satisfies Record<string, SceneLayer[]>;

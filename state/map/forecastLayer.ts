@@ -1,5 +1,4 @@
 /** Loads and draws temperature, cloud or wind. The three share one forecast. */
-import { useQueries } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { StateModel } from '../../core/map/stateModel';
 import { drawnLayerResource, type DrawnLayer } from '../../core/map/weather/forecastLayers';
@@ -14,10 +13,9 @@ import {
 } from '../../core/map/weather/stateForecast';
 import type { Moment } from '../../core/map/weather/timeline';
 import type { StateCode } from '../../core/places/states';
-import { cacheOf } from '../../core/storage/cache';
 import { useResource } from '../resource';
-import { useServices } from '../services';
 import { useLastKnown } from './lastKnown';
+import { useOptionalQuery } from './optionalQuery';
 
 interface LayerContext {
   code: StateCode;
@@ -31,15 +29,14 @@ export function useForecastLayer(
   isOn: boolean,
   { code, model, steps, active }: LayerContext,
 ) {
-  const cache = cacheOf(useServices());
   const source = useResource(stateForecastResource(code), {
     enabled: isOn && active && hasForecastGrid(code),
   });
-  const resources =
-    isOn && model && source.entry ? [drawnLayerResource(model, layer, source.entry)] : [];
-  const [drawing] = useQueries({
-    queries: resources.map((resource) => ({ ...cache.queryOptions(resource), enabled: active })),
-  });
+  const entry = isOn ? source.entry : null;
+  const drawing = useOptionalQuery(
+    model && entry && drawnLayerResource(model, layer, entry),
+    active,
+  );
   const drawn = useLastKnown(drawing?.data?.body ?? null, isOn && code);
   const isLeftOut = drawn !== null && !hasLayer(drawn.forecast, layer);
 

@@ -1,5 +1,4 @@
 /** The weather at a pressed spot. It fetches what it needs, whichever layers are on. */
-import { useQueries } from '@tanstack/react-query';
 import { toLatLon, type StagePoint } from '../../core/map/stage';
 import type { StateModel } from '../../core/map/stateModel';
 import { spotWeather } from '../../core/map/weather/spot';
@@ -8,13 +7,11 @@ import type { Moment } from '../../core/map/weather/timeline';
 import type { Units } from '../../core/quantities';
 import { rainRateAt } from '../../core/radar/echo';
 import { rainEchoesResource } from '../../core/radar/frames';
-import { cacheOf } from '../../core/storage/cache';
 import { useResource } from '../resource';
-import { useServices } from '../services';
+import { useOptionalQuery } from './optionalQuery';
 import { useRainSources } from './rainSources';
 
 export function useSpotWeather(model: StateModel, spot: StagePoint, moment: Moment, units: Units) {
-  const cache = cacheOf(useServices());
   const forecast = useResource(stateForecastResource(model.code), {
     enabled: hasForecastGrid(model.code),
   });
@@ -24,8 +21,7 @@ export function useSpotWeather(model: StateModel, spot: StagePoint, moment: Mome
     model: isModeled,
   });
   const frame = frameAt(moment);
-  const pictures = area && frame ? [rainEchoesResource(area, frame)] : [];
-  const [echoes] = useQueries({ queries: pictures.map((picture) => cache.queryOptions(picture)) });
+  const echoes = useOptionalQuery(area && frame && rainEchoesResource(area, frame));
 
   const point = toLatLon(model.stage, spot);
   const sources = {

@@ -1,5 +1,4 @@
 /** A state's model as it gets finer: stored or flat, then coarse, then full. */
-import { useQueries } from '@tanstack/react-query';
 import {
   finestDetail,
   modelResource,
@@ -7,10 +6,9 @@ import {
   type StateAtlas,
 } from '../../core/map/modelResources';
 import type { ModelDetail } from '../../core/map/stateModel';
-import type { Terrain } from '../../core/sources/terrain';
-import { cacheOf } from '../../core/storage/cache';
 import { useResource } from '../resource';
 import { useServices } from '../services';
+import { useOptionalQuery } from './optionalQuery';
 
 /** Starts nothing while `active` is false. */
 export function useStateModel(atlas: StateAtlas, active: boolean) {
@@ -18,22 +16,10 @@ export function useStateModel(atlas: StateAtlas, active: boolean) {
   const tiles = useResource(terrainResource(atlas.geography), {
     enabled: active && atlas.model.detail === 'flat',
   });
-  const terrain = tiles.entry?.body;
-  const coarse = useBuilt(atlas, terrain, 'coarse', active);
-  const full = useBuilt(atlas, terrain, 'full', active && wantsFull && coarse !== undefined);
-  return { model: full ?? coarse ?? atlas.model, hasFailed: tiles.hasFailed, retry: tiles.refresh };
-}
-
-function useBuilt(
-  { geography }: StateAtlas,
-  terrain: Terrain | undefined,
-  detail: ModelDetail,
-  enabled: boolean,
-) {
-  const cache = cacheOf(useServices());
-  const builds = terrain ? [modelResource(geography, terrain, detail)] : [];
-  const [built] = useQueries({
-    queries: builds.map((build) => ({ ...cache.queryOptions(build), enabled })),
-  });
-  return built?.data?.body;
+  const terrain = tiles.entry?.body ?? null;
+  const build = (detail: ModelDetail) => terrain && modelResource(atlas.geography, terrain, detail);
+  const coarse = useOptionalQuery(build('coarse'), active)?.data;
+  const full = useOptionalQuery(build('full'), active && wantsFull && coarse !== undefined)?.data;
+  const model = (full ?? coarse)?.body ?? atlas.model;
+  return { model, hasFailed: tiles.hasFailed, retry: tiles.refresh };
 }

@@ -15,7 +15,7 @@ import {
 import { UNIT_METERS } from '../stage';
 import { summitTop, type StateModel } from '../stateModel';
 import { fieldGrids } from './blend';
-import { slabLayer, type LayerStyle } from './paint';
+import { weatherLayer, type LayerStyle } from './paint';
 import { markScale, scatter } from './scatter';
 import type { StateForecast } from './stateForecast';
 
@@ -119,7 +119,7 @@ export function cloudPart(
     const id = deckId(hour, deck);
     const { opacity, [look]: color } = DECKS[deck]!;
     return {
-      ...slabLayer(id, source.id, color, hour === shownHour ? opacity * strength : 0),
+      ...weatherLayer(id, source.id, color, hour === shownHour ? opacity * strength : 0),
       filter: ['==', ['get', 'layer'], id],
     };
   });

@@ -10,7 +10,7 @@ import type { StateModel } from '../stateModel';
 import { fieldGrids } from './blend';
 import { canopyOf, drape, type Canopy } from './canopy';
 import { cloudPart, drawClouds } from './clouds';
-import { NO_DATA_BAND, NO_DATA_COLOR, slabLayer, type LayerStyle } from './paint';
+import { NO_DATA_BAND, NO_DATA_COLOR, weatherLayer, type LayerStyle } from './paint';
 import type { Field, ForecastLayer, StateForecast } from './stateForecast';
 import { drawTemperature, temperaturePart, type TemperatureSpan } from './temperature';
 import { drawWind, windPart } from './wind';
@@ -81,5 +81,5 @@ function* drapeGaps(
 
 const grayedOut = (sources: SceneSource[], look: Look): ScenePart => ({
   sources,
-  layers: sources.map(({ id }) => slabLayer(id, id, NO_DATA_COLOR[look], NO_DATA_OPACITY)),
+  layers: sources.map(({ id }) => weatherLayer(id, id, NO_DATA_COLOR[look], NO_DATA_OPACITY)),
 });

@@ -1,9 +1,7 @@
 /** The paint that the weather's layers share. */
-import type {
-  ExpressionSpecification,
-  FillExtrusionLayerSpecification,
-} from '@maplibre/maplibre-gl-style-spec';
+import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { Look } from '../../quantities';
+import { slabLayer } from '../slabs';
 
 /** What a layer's paint depends on, besides the hour. */
 export interface LayerStyle {
@@ -19,20 +17,9 @@ export const NO_DATA_COLOR: Record<Look, string> = { light: '#B4BBBD', dark: '#5
 export const NO_DATA_BAND = -1;
 
 /** Hiding by opacity keeps a layer ready in the map, so showing it again costs nothing. */
-export const slabLayer = (
+export const weatherLayer = (
   id: string,
   source: string,
   color: string | ExpressionSpecification,
   opacity: number,
-): FillExtrusionLayerSpecification => ({
-  id,
-  type: 'fill-extrusion',
-  source,
-  paint: {
-    'fill-extrusion-color': color,
-    'fill-extrusion-opacity': opacity,
-    'fill-extrusion-base': ['get', 'base'],
-    'fill-extrusion-height': ['get', 'top'],
-    'fill-extrusion-vertical-gradient': false,
-  },
-});
+) => slabLayer(id, source, { 'fill-extrusion-color': color, 'fill-extrusion-opacity': opacity });

@@ -13,7 +13,7 @@ import { sceneSource, type ScenePart, type SceneSource } from '../scene';
 import type { Stage } from '../stage';
 import type { StateModel } from '../stateModel';
 import { canopyOf, drape, type Canopy } from './canopy';
-import { NO_DATA_BAND, NO_DATA_COLOR, slabLayer } from './paint';
+import { NO_DATA_BAND, NO_DATA_COLOR, weatherLayer } from './paint';
 
 /**
  * Periwinkle to pink, which neither the land, its lakes nor the temperature uses. The words name no
@@ -107,7 +107,7 @@ const layersOf = oncePer(({ id }: SceneSource) => {
       NO_DATA_COLOR[look],
       ...steps,
     ] as ExpressionSpecification;
-    return { shown: slabLayer(id, id, color, OPACITY), hidden: slabLayer(id, id, color, 0) };
+    return { shown: weatherLayer(id, id, color, OPACITY), hidden: weatherLayer(id, id, color, 0) };
   };
   return { light: inLook('light'), dark: inLook('dark') };
 });

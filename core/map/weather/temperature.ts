@@ -14,7 +14,7 @@ import { sceneSource, shapeFeature, type ScenePart, type SceneSource } from '../
 import { toPosition } from '../stage';
 import { terraceOf, terraceTop, type StateModel } from '../stateModel';
 import { atSeaLevel, blender, FAHRENHEIT_PER_FOOT } from './blend';
-import { NO_DATA_COLOR, slabLayer, type LayerStyle } from './paint';
+import { NO_DATA_COLOR, weatherLayer, type LayerStyle } from './paint';
 import type { StateForecast } from './stateForecast';
 
 const BLOCK_UNITS = 5;
@@ -140,7 +140,7 @@ export function temperaturePart(
   ] as ExpressionSpecification;
   return {
     sources: [source],
-    layers: [slabLayer('temp', source.id, color, 1)],
+    layers: [weatherLayer('temp', source.id, color, 1)],
     replacesLand: true,
   };
 }

@@ -9,7 +9,7 @@ import { toRadians } from '../../geo';
 import type { Look } from '../../quantities';
 import type { SlicedWork } from '../../slices';
 import { ZOOM_LIMITS } from '../baseStyle';
-import { pointsPerUnit } from '../camera';
+import { stageShift } from '../camera';
 import { valueAt } from '../grid';
 import { sceneSource, type SceneLayer, type ScenePart, type SceneSource } from '../scene';
 import { toPosition, UNIT_METERS, type StagePoint } from '../stage';
@@ -109,21 +109,13 @@ function streak(head: number, look: Look): ExpressionSpecification {
   return ['interpolate', ['linear'], ['line-progress'], ...stops] as ExpressionSpecification;
 }
 
-/** Lines lie on the ground. Moved away from the eye, they seem to be at the land's height. */
-function lift(altitude: number, pitch: number): ExpressionSpecification {
-  const stops = [ZOOM_LIMITS.minZoom, ZOOM_LIMITS.maxZoom].flatMap((zoom) => [
-    zoom,
-    ['literal', [0, -altitude * Math.tan(toRadians(pitch)) * pointsPerUnit(zoom)]],
-  ]);
-  return ['interpolate', ['exponential', 2], ['zoom'], ...stops] as ExpressionSpecification;
-}
-
 export function windPart(
   { source, hours, altitude }: DrawnWind,
   shownHour: number | null,
   { look, pitch }: LayerStyle,
 ): ScenePart {
-  const translate = lift(altitude, pitch);
+  // Lines lie on the ground. Moved away from the eye, they seem to be at the land's height.
+  const translate = stageShift(0, -altitude * Math.tan(toRadians(pitch)));
   const groups = cross(range(hours), range(GROUPS));
   const layerOf = ([hour, group]: [number, number], head: number): SceneLayer => ({
     id: groupId(hour, group),
