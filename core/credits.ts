@@ -1,23 +1,10 @@
-/** Where the data comes from, and where official warnings do. */
+/** Where the data comes from. */
 
 export interface Link {
   name: string;
   hint: string;
   url: string;
 }
-
-export const DISCLAIMER =
-  'Plainair is not an official warning source and sends no alerts. Its data may be delayed or missing. For warnings, follow official channels.';
-
-export const WARNING_CHANNELS: Link[] = [
-  { name: 'weather.gov', hint: 'Watches and warnings', url: 'https://www.weather.gov/alerts' },
-  {
-    name: 'NOAA Weather Radio',
-    hint: 'Round-the-clock broadcasts',
-    url: 'https://www.weather.gov/nwr',
-  },
-  { name: 'Emergency alerts', hint: 'Get them on your phone', url: 'https://www.ready.gov/alerts' },
-];
 
 export const WEATHER_CREDITS: Link[] = [
   {

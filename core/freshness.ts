@@ -7,7 +7,7 @@ export const NO_CONNECTION = 'No connection';
 
 export const STALE_AFTER_MIN = 90;
 
-export interface FreshnessInput {
+interface FreshnessInput {
   entry: Pick<CacheEntry<unknown>, 'fetchedAt' | 'ttlMin'>;
   hasFailed: boolean;
   isOnline: boolean;

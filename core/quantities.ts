@@ -24,7 +24,7 @@ interface Measure {
   fromUs(value: number): number;
 }
 
-export interface Quantity extends Record<Units, Measure> {
+interface Quantity extends Record<Units, Measure> {
   name: string;
   /** Holds 4.5:1 against the page and the cards of its look. */
   color: Record<Look, string>;

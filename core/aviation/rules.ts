@@ -10,7 +10,7 @@ export type Context = Reader & Pick<CodedReport, 'time' | 'raw'>;
 /** Takes the pattern's captures, "" for one left out. Null declines a value that is impossible. */
 type Explain = (context: Context, ...captures: string[]) => string | null;
 
-export interface Rule {
+interface Rule {
   pattern: RegExp;
   explain: Explain;
 }

@@ -21,7 +21,7 @@ export interface Axis {
   unit?: string;
 }
 
-export interface AxisOptions {
+interface AxisOptions {
   /** Values that the axis must reach whatever the data, such as 0. */
   including?: number[];
   /** Ends the axis this share of the values' range past them, and not at the next round number. */

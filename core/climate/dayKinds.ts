@@ -22,7 +22,7 @@ export const DAY_KINDS = {
   snow: atLeast('snow', TRACE_CODE + 1),
 };
 
-export type DayKind = keyof typeof DAY_KINDS;
+type DayKind = keyof typeof DAY_KINDS;
 
 const DAYS_PER_STEP = 20_000;
 

@@ -9,7 +9,7 @@ export interface Section {
   blocks: Block[];
 }
 
-export interface DiscussionLayout {
+interface DiscussionLayout {
   /** The bulletin's codes, title, office and time, as written. */
   masthead: string;
   /** Such as "Lincoln IL". */

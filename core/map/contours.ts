@@ -20,7 +20,7 @@ const WEST = 2;
 /** The coordinates of a GeoJSON MultiPolygon. */
 export type Shape = Position[][][];
 
-export interface ContourOptions {
+interface ContourOptions {
   /** From 0 to 1 for each sample, such as a model's `cover`. Shapes are cut where it passes ½. */
   clip?: ArrayLike<number>;
   /** How far an edge may stray when it is simplified, in cells. */

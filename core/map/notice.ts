@@ -1,7 +1,7 @@
 /** The one banner over the map, for being offline or for whatever has failed. */
 import { NO_CONNECTION, UNAVAILABLE } from '../freshness';
 
-export interface MapTrouble {
+interface MapTrouble {
   isOnline: boolean;
   /** The names of the terrain and the layers that could not load. */
   failed: string[];

@@ -24,14 +24,14 @@ export const mapLabelWidth = (text: string, lineHeight: number) =>
   text.length * LETTER_WIDTH * lineHeight;
 
 /** A point on the drawn land. */
-export interface Landmark {
+interface Landmark {
   name: string;
   point: StagePoint;
   meters: number;
 }
 
 /** Stands centered on top of its point. */
-export interface LabelBox extends ScreenPoint, Size {}
+interface LabelBox extends ScreenPoint, Size {}
 
 export const landmarkAt = (model: StateModel, name: string, point: StagePoint): Landmark => ({
   name,
@@ -45,7 +45,7 @@ export const townLandmarks = (model: StateModel, towns: Town[]) =>
     .slice(0, CANDIDATES)
     .map((town) => landmarkAt(model, town.name, toStage(model.stage, town)));
 
-export interface LabelRoom {
+interface LabelRoom {
   camera: Camera;
   size: Size;
   insets: Insets;

@@ -9,7 +9,7 @@ import type { Place } from './place';
 import { STATE_CODES } from './states';
 
 export const DEVICE_PLACE_ID = 'device';
-export const MAX_NAME_LENGTH = 60;
+const MAX_NAME_LENGTH = 60;
 
 const placeSchema = z.object({
   id: z.string(),

@@ -6,7 +6,7 @@ import { nameKey, plainWords } from './spelling';
 import { STATE_NAMES, TERRITORY_CODES, type StateCode } from './states';
 import type { Town } from './towns';
 
-export const MIN_SEARCH_LENGTH = 2;
+const MIN_SEARCH_LENGTH = 2;
 const MAX_SEARCH_LENGTH = 80;
 const GEOCODER_TIMEOUT_MS = 6000;
 /** Two sources can put one town's center this far apart. */

@@ -12,7 +12,7 @@ const SHORTEST_INNER_MATCH = 4;
 
 const RANK = { whole: 0, start: 1, laterWord: 2 };
 
-export type TownIndex = Map<StateCode, { towns: Town[]; keys: string[] }>;
+type TownIndex = Map<StateCode, { towns: Town[]; keys: string[] }>;
 
 /** One way to understand the text. "Kansas City" could be a name, or "Kansas" in a state "City…". */
 interface Reading {

@@ -3,7 +3,7 @@ import { greatest } from 'd3-array';
 import * as z from 'zod/mini';
 import type { Airport, CodedReport, Taf } from '../aviation/types';
 import type { Bounds } from '../geo';
-import { instant } from './nws/wire';
+import { instant } from './instant';
 import { asText, request, type RequestContext } from './request';
 
 const API = 'https://aviationweather.gov/api/data';

@@ -13,7 +13,7 @@ const DEFAULT_MAX_BYTES = 1_000_000;
 const SERVER_ERROR_PAUSES_MS = [400, 1200];
 const RATE_LIMIT_PAUSES_MS = [5000];
 
-export type FailureKind = 'offline' | 'network' | 'timeout' | 'status' | 'tooLarge' | 'shape';
+type FailureKind = 'offline' | 'network' | 'timeout' | 'status' | 'tooLarge' | 'shape';
 
 export class SourceError extends Error {
   constructor(

@@ -4,7 +4,7 @@
  */
 import type { FileStore } from '../services';
 
-export interface ShelfSpec<T> {
+interface ShelfSpec<T> {
   /** Starts each file's name. */
   name: string;
   maxFiles: number;

@@ -9,7 +9,7 @@ import type { KeyValueStore } from '../services';
 import { clearCachedEntries } from './cappedStore';
 import { parseStored } from './parseStored';
 
-export interface UserDataSpec<T> {
+interface UserDataSpec<T> {
   name: string;
   version: number;
   /** Keeps every valid field and defaults the rest. Given undefined when nothing is stored. */

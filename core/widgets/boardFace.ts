@@ -1,13 +1,13 @@
 /** Every reading that a Nerd board can show, since each board picks its own four. */
-import type { GridForecast, Metric } from '../grid/types';
 import type { CurrentConditions } from '../forecast/current';
 import type { Outlook } from '../forecast/outlook';
+import { gridValueAt } from '../grid/hourlyValues';
+import type { GridForecast, Metric } from '../grid/types';
 import { formatNumber, type Units } from '../quantities';
-import { HOUR_MS } from '../time';
 import { READINGS } from './readings';
 import type { BoardFace } from './types';
 
-export interface BoardSources {
+interface BoardSources {
   outlook: Outlook;
   now: number;
   grid: GridForecast | null;
@@ -20,8 +20,7 @@ export function boardFace(
   units: Units,
 ): BoardFace {
   const { current, hours } = outlook;
-  const forecast = (metric: Metric) =>
-    grid?.hours[metric][Math.floor((now - grid.start) / HOUR_MS)] ?? null;
+  const forecast = (metric: Metric) => grid && gridValueAt(grid, metric, now);
   const gust = current.gust ?? forecast('gust');
   const values = {
     ...current,

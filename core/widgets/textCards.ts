@@ -23,9 +23,9 @@ const REPORT_HOLDS_MS = HOUR_MS / 2;
 /** Before dawn, today spans three periods. Leaving out the rest of the week saves most of the work. */
 const PERIODS_NEEDED = 3;
 
-export type TextCards = { [Kind in 'Now' | 'RainSoon' | 'NerdBoard']: Timeline<Card<Kind>> };
+type TextCards = { [Kind in 'Now' | 'RainSoon' | 'NerdBoard']: Timeline<Card<Kind>> };
 
-export interface TextSources {
+interface TextSources {
   place: Place;
   stored: StoredWeather;
   nowcast: RainAtTime[];

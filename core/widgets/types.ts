@@ -42,7 +42,7 @@ export interface RainFace {
   axis: string[];
 }
 
-export interface MapFace {
+interface MapFace {
   state: string;
   /** The address of a picture of MAP_PICTURE's size, and where in it the place lies. */
   picture: Record<Look, string>;

@@ -9,7 +9,7 @@ import { STAND_INS } from './standIns';
 
 export type Fault = '500' | '404' | 'slow';
 
-export interface SampleOptions {
+interface SampleOptions {
   now(): number;
   scenario: ScenarioId;
   faultOf?(source: SourceId): Fault | undefined;

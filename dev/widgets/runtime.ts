@@ -42,7 +42,7 @@ export interface WidgetRuntime {
   widgets: Record<WidgetKind, { layout: string; initialProps: WidgetProps }>;
 }
 
-export interface Showing {
+interface Showing {
   kind: WidgetKind;
   family: WidgetFamily;
   feed: WidgetFeed | undefined;

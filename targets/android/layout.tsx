@@ -21,7 +21,7 @@ const MARGIN = SPACE.cards;
 const LEAST_SIZE = 140;
 const WIDE_FROM = 310;
 
-export interface WidgetState {
+interface WidgetState {
   kind: WidgetKind;
   /** In dp. */
   width: number;

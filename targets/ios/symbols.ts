@@ -2,7 +2,7 @@
 import type { ImageProps } from '@expo/ui/swift-ui';
 import type { Sky } from '../../core/forecast/condition';
 
-export type SymbolName = NonNullable<ImageProps['systemName']>;
+type SymbolName = NonNullable<ImageProps['systemName']>;
 
 export const SKY_SYMBOLS: Record<Sky, [day: SymbolName, night?: SymbolName]> = {
   clear: ['sun.max.fill', 'moon.fill'],

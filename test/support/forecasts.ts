@@ -3,10 +3,10 @@ import { greatest, range } from 'd3-array';
 import type { ForecastPeriod, Observation, WeatherAtHand } from '../../core/forecast/types';
 import { addDays, HOUR_MS, instantAt, startOfHour } from '../../core/time';
 
-export const CHICAGO = 'America/Chicago';
+const CHICAGO = 'America/Chicago';
 export const THURSDAY = '2026-05-07';
 
-export const period = (fields: Partial<ForecastPeriod>): ForecastPeriod => ({
+const period = (fields: Partial<ForecastPeriod>): ForecastPeriod => ({
   placeId: 'here',
   start: 0,
   end: HOUR_MS,
@@ -34,7 +34,7 @@ export const report = (time, { temp = null, ...decoded }): Observation => ({
   },
 });
 
-export interface Situation {
+interface Situation {
   /** Hours count from midnight at the start of the date, so 31 is 7 am on the next. */
   at: number;
   /** When the forecast was fetched, if earlier. */

@@ -33,7 +33,7 @@ const TOWNS = {
   dillon_co: testPlace('Dillon, CO', 39.6303, -106.0434, 'America/Denver'),
 };
 
-export type SampleSite = keyof typeof SITES;
+type SampleSite = keyof typeof SITES;
 
 /** A table under `climate/`, less its first line. */
 export const sampleRows = (path: string) =>

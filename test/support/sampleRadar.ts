@@ -16,7 +16,7 @@ const BOX = { west: -130, north: 55, step: 0.02, width: 3500, height: 1750 };
 /** The eight frames, oldest first. */
 export const SAMPLE_RADAR_TIMES = range(8).map((i) => Date.UTC(2019, 5, 10) + i * STEP_MS);
 /** A clock for which the last frame is the newest. */
-export const SAMPLE_RADAR_NOW = SAMPLE_RADAR_TIMES.at(-1)! + 120_000;
+const SAMPLE_RADAR_NOW = SAMPLE_RADAR_TIMES.at(-1)! + 120_000;
 
 /** Where most rain fell, for lending to a state that was dry. */
 export const WETTEST_BOX = { west: -89, south: 40.5, east: -80, north: 46.5 };

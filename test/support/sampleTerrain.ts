@@ -47,7 +47,7 @@ export function sampleTile(url: string): Uint8Array {
   });
 }
 
-export const sampleTerrainFetch: Fetch = async (url) => reply(sampleTile(url));
+const sampleTerrainFetch: Fetch = async (url) => reply(sampleTile(url));
 
 export const sampleTerrain = (code: StateCode) =>
   fetchTerrain({ services: testServices({ fetch: sampleTerrainFetch }) }, stageOf(code));

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
-import { DISCLAIMER, WARNING_CHANNELS } from '../../core/credits';
+import { DISCLAIMER, WARNING_CHANNELS } from '../../core/disclaimer';
 import { QUANTITIES } from '../../core/quantities';
 import { useLocate } from '../../state/location';
 import { useServices } from '../../state/services';

@@ -1,7 +1,7 @@
 /** First launch: what the app is, what it is not, and where the user wants the weather. */
 import { router } from 'expo-router';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { DISCLAIMER } from '../../core/credits';
+import { DISCLAIMER } from '../../core/disclaimer';
 import { useLocate } from '../../state/location';
 import { useChangeSettings } from '../../state/userData';
 import { ON_SKY, SPACE } from '../../theme';

@@ -22,7 +22,7 @@ export interface YearlySeries {
   trend: Trend | null;
 }
 
-export type TrendFigures = Record<CountedKind | 'mean', YearlySeries>;
+type TrendFigures = Record<CountedKind | 'mean', YearlySeries>;
 
 function* seriesOf(history: History, inYear: (year: number) => Summary): SlicedWork<YearlySeries> {
   const span = upTo(yearOf(history.lastDay + 1) - 1, history.years);

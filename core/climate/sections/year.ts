@@ -24,7 +24,7 @@ import { yearPeriod, type Period } from '../periods';
 import { byElement, MISSING, TRACE, valueOn, type Element, type Temperature } from '../record';
 import { degreeDays, tally, yearTotal, type DegreeDays, type Summary } from '../summary';
 
-export interface DayExtreme {
+interface DayExtreme {
   value: number | null;
   normal: number | null;
   /** As it stood before this year. */

@@ -1,7 +1,8 @@
 /** An office's latest Area Forecast Discussion. */
 import * as z from 'zod/mini';
+import { instant } from '../instant';
 import type { RequestContext } from '../request';
-import { instant, NWS_API, requestNws } from './wire';
+import { NWS_API, requestNws } from './wire';
 
 export interface Discussion {
   /** The office's three letters, such as "ILX". */

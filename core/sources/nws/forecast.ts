@@ -4,16 +4,9 @@
  */
 import * as z from 'zod/mini';
 import type { Forecast, ForecastPeriod } from '../../forecast/types';
+import { instant } from '../instant';
 import type { RequestContext } from '../request';
-import {
-  instant,
-  measurement,
-  requestNws,
-  TO_FAHRENHEIT,
-  TO_FEET,
-  TO_MPH,
-  TO_PERCENT,
-} from './wire';
+import { measurement, requestNws, TO_FAHRENHEIT, TO_FEET, TO_MPH, TO_PERCENT } from './wire';
 
 /** "5 to 10 mph" gives 10. */
 function topSpeed(text: string): number | null {

@@ -8,10 +8,11 @@ import { MM_PER_INCH } from '../../quantities';
 import { runSliced, type SlicedWork } from '../../slices';
 import type { LoadContext } from '../../storage/cache';
 import { HOUR_MS, startOfHour } from '../../time';
+import { instant } from '../instant';
 import { asText, request } from '../request';
 import {
   inOurUnit,
-  instant,
+  NWS_ACCEPT,
   TO_FAHRENHEIT,
   TO_FEET,
   TO_INHG,
@@ -110,6 +111,6 @@ function* readGrid(text: string, placeId: string, start: number): SlicedWork<Gri
 export const fetchGrid = (context: LoadContext, url: string, placeId: string) =>
   request(context, {
     url,
-    accept: 'application/geo+json',
+    accept: NWS_ACCEPT,
     read: asText((text) => runSliced(readGrid(text, placeId, startOfHour(context.services.now())))),
   });

@@ -2,9 +2,9 @@
 import * as z from 'zod/mini';
 import type { Observation, ObservingStation } from '../../forecast/types';
 import { milesBetween, type LatLon } from '../../geo';
+import { instant } from '../instant';
 import type { RequestContext } from '../request';
 import {
-  instant,
   measurement,
   NWS_API,
   requestNws,

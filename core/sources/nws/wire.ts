@@ -7,10 +7,10 @@ import { asJson, request, type RequestContext } from '../request';
 export const NWS_API = 'https://api.weather.gov';
 
 /** Without this Accept header the service has been seen to send old forecasts. */
-export const requestNws = <T>(context: RequestContext, url: string, schema: z.ZodMiniType<T>) =>
-  request(context, { url, accept: 'application/geo+json', read: asJson(schema) });
+export const NWS_ACCEPT = 'application/geo+json';
 
-export const instant = z.pipe(z.pipe(z.string(), z.transform(Date.parse)), z.number());
+export const requestNws = <T>(context: RequestContext, url: string, schema: z.ZodMiniType<T>) =>
+  request(context, { url, accept: NWS_ACCEPT, read: asJson(schema) });
 
 /** A county's link ends in its id, which opens with its state: ".../NYC061". */
 export function stateOfCounty(link: string | null | undefined) {
