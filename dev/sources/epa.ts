@@ -4,7 +4,7 @@ import { getPosition } from 'suncalc';
 import { toRadians } from '../../core/geo';
 import { formatInstant, instantAt, localDate } from '../../core/time';
 import { allTowns } from '../world/airports';
-import { zoneOf } from './nws/wire';
+import { zoneOf } from '../world/zones';
 import { reply, type Answer } from './reply';
 
 const OVERHEAD_INDEX = 12.5;

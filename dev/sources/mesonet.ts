@@ -5,7 +5,7 @@
 import { max, min, range, sum } from 'd3-array';
 import { addDays, HOUR_MS, instantAt, localDate } from '../../core/time';
 import { airportsById } from '../world/airports';
-import { zoneOf } from './nws/wire';
+import { zoneOf } from '../world/zones';
 import { reply, type Answer } from './reply';
 
 const TRACE_INCHES = 0.0001;

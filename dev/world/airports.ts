@@ -4,6 +4,7 @@ import { milesBetween, type LatLon } from '../../core/geo';
 import { plainWords } from '../../core/places/spelling';
 import { STATE_CODES, type StateCode } from '../../core/places/states';
 import { loadTowns, type Town } from '../../core/places/towns';
+import { MINUTE_MS } from '../../core/time';
 
 export interface SampleAirport extends LatLon {
   /** Four letters, such as "KSPR". */
@@ -17,6 +18,11 @@ const FIRST_LETTERS: Partial<Record<StateCode, string>> = {
   AK: 'P', HI: 'P', GU: 'P', MP: 'P', PR: 'T', VI: 'T', AS: 'N',
 };
 const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
+const REPORT_EVERY_MS = 5 * MINUTE_MS;
+
+export const latestReportTime = (now: number) => now - (now % REPORT_EVERY_MS) - REPORT_EVERY_MS;
+
+export const isCity = ({ population }: Town) => population > 50_000;
 
 export const allTowns = async () => (await Promise.all(STATE_CODES.map(loadTowns))).flat();
 
@@ -42,7 +48,7 @@ async function placeAirports() {
     cells.add(cell);
     const id = freeId(town, offices);
     offices.add(id.slice(1));
-    const name = `${town.name} ${town.population > 50_000 ? 'Regional' : 'Municipal'} SampleAirport`;
+    const name = `${town.name} ${isCity(town) ? 'Regional' : 'Municipal'} SampleAirport`;
     byId.set(id, { id, name, town, lat: town.lat + 0.03, lon: town.lon + 0.03 });
   }
   return byId;

@@ -4,6 +4,8 @@ import { METERS_PER_FOOT } from '../../core/quantities';
 import { DAY_MS } from '../../core/time';
 import { groundMeters } from './heights';
 
+/** Inches of snow from an inch of water. */
+export const SNOW_PER_INCH = 12;
 const YEAR_DAYS = 365.2425;
 const WARMEST_DAY_OF_YEAR = 200;
 const COOLING_PER_FOOT = 0.0033;

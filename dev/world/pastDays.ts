@@ -5,12 +5,10 @@ import { createNoise2D } from 'simplex-noise';
 import { firstOf, LEAP_YEAR, slotOf, SLOTS, type Day } from '../../core/climate/calendar';
 import type { LatLon } from '../../core/geo';
 import { DAY_MS } from '../../core/time';
-import { normalDay } from './climate';
+import { normalDay, SNOW_PER_INCH } from './climate';
 
 /** In °F and inches. */
 export type PastDay = [high: number, low: number, precip: number, snow: number];
-
-export const SNOW_PER_INCH = 11;
 
 const WARMING_PER_DAY = 0.45 / 3652;
 const WARMING_STARTS = firstOf(1965);

@@ -6,8 +6,10 @@ import alea from 'alea';
 import { scaleLinear } from 'd3-scale';
 import { createNoise3D } from 'simplex-noise';
 import { clamp } from '../../core/clamp';
+import { feelsLike } from '../../core/forecast/feelsLike';
 import type { LatLon } from '../../core/geo';
-import { MM_PER_INCH, toCelsius } from '../../core/quantities';
+import { toCelsius } from '../../core/quantities';
+import { LIGHTEST_RAIN_DBZ, rainRate } from '../../core/radar/echo';
 import { HOUR_MS } from '../../core/time';
 import { normalDay } from './climate';
 import { SCENARIOS, type Scenario, type ScenarioId } from './scenarios';
@@ -43,7 +45,6 @@ export interface World {
 /** A scenario starts again this often, so that it stays relative to now. */
 const RESTART_MS = 3 * HOUR_MS;
 const DRIFT_DEGREES_PER_HOUR = { east: 0.5, north: 0.16 };
-const FAINTEST_DBZ = 10;
 
 const noise = createNoise3D(alea('plainair'));
 
@@ -59,12 +60,6 @@ function pattern({ lat, lon }: LatLon, time: number, degrees: number, hours: num
 function humidityOf(temp: number, dewpoint: number): number {
   const vapor = (f: number) => Math.exp((17.625 * toCelsius(f)) / (243.04 + toCelsius(f)));
   return (100 * vapor(dewpoint)) / vapor(temp);
-}
-
-function feelsLikeOf(temp: number, dewpoint: number, wind: number): number {
-  if (temp >= 80) return temp + Math.max(0, dewpoint - 58) * 0.6;
-  if (temp > 50 || wind < 3) return temp;
-  return 35.74 + 0.6215 * temp + (0.4275 * temp - 35.75) * wind ** 0.16;
 }
 
 export function createWorld(scenarioId: ScenarioId, now: number): World {
@@ -94,7 +89,7 @@ export function createWorld(scenarioId: ScenarioId, now: number): World {
     const wet = wetness(point, time);
     if (wet <= 0) return 0;
     const strength = Math.tanh(wet * 1.9) * (0.8 + 0.2 * pattern(point, time, 0.35, 3));
-    return FAINTEST_DBZ + (scenario.peakDbz - FAINTEST_DBZ) * strength;
+    return LIGHTEST_RAIN_DBZ + (scenario.peakDbz - LIGHTEST_RAIN_DBZ) * strength;
   }
 
   function weatherAt(point: LatLon, time: number): SampleWeather {
@@ -113,19 +108,20 @@ export function createWorld(scenarioId: ScenarioId, now: number): World {
       normal.swing * (1 - cloud / 300) * Math.cos((2 * Math.PI * (solarHour - 15)) / 24);
     const dewpoint = Math.min(74, temp - clamp(3 - 13 * wet, 1, 24));
     const wind = blend(time, scenario.windMph, () => 8) * (1 + 0.55 * pattern(point, time, 5, 16));
+    const humidity = humidityOf(temp, dewpoint);
     const warmKind = scenario.peakDbz >= 50 ? 'thunder' : 'rain';
     return {
       temp,
-      feelsLike: feelsLikeOf(temp, dewpoint, wind),
+      feelsLike: feelsLike(temp, humidity, wind),
       dewpoint,
-      humidity: humidityOf(temp, dewpoint),
+      humidity,
       cloud,
       wind,
       gust: wind * 1.5,
       windFrom: 245 + 70 * pattern(point, time, 8, 30),
       pop: Math.floor(clamp(50 + 150 * wet, 0, 100)),
       kind: temp <= 32 ? 'snow' : warmKind,
-      rainRate: dbz && (10 ** (dbz / 10) / 200) ** 0.625 / MM_PER_INCH,
+      rainRate: rainRate(dbz),
       visibility: clamp(12 - dbz / (temp <= 32 ? 2.5 : 5), 0.5, 10),
       pressure: 29.9 - 0.15 * wet,
     };

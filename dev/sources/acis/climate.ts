@@ -2,7 +2,6 @@
  * The stand-in for ACIS. Every sample airport keeps a record: a city's has a thread, and a small
  * town's is read each morning by a volunteer, has gaps and has no normals.
  */
-import zoneAt from '@photostructure/tz-lookup';
 import alea from 'alea';
 import { max, mean, min, range, sum } from 'd3-array';
 import { allIn, dateOf, dayOf, firstOf, SLOTS, type Day } from '../../../core/climate/calendar';
@@ -10,21 +9,23 @@ import { NORMAL_YEARS } from '../../../core/climate/normals';
 import { oncePer } from '../../../core/oncePer';
 import { METERS_PER_FOOT } from '../../../core/quantities';
 import { HOUR_MS, instantAt, localDate } from '../../../core/time';
-import { airportsById, type SampleAirport } from '../../world/airports';
+import { airportsById, isCity, type SampleAirport } from '../../world/airports';
+import { SNOW_PER_INCH } from '../../world/climate';
 import { groundMeters } from '../../world/heights';
-import { pastDaysAt, SNOW_PER_INCH, type PastDay } from '../../world/pastDays';
+import { pastDaysAt, type PastDay } from '../../world/pastDays';
 import type { World } from '../../world/weather';
+import { zoneOf } from '../../world/zones';
 import type { Answer } from '../reply';
 import { acisReply, type Cells, type WireStation } from './wire';
 
-const POPULATIONS = { thread: 50_000, volunteer: 8000 };
+const SMALL_TOWN_POPULATION = 8000;
 /** These come from the hourly weather, so that they match the other stand-ins. */
 const DAYS_FROM_WEATHER = 10;
 
 const pastOf = oncePer((airport: SampleAirport) => pastDaysAt(airport));
 
 function fromWeather(world: World, airport: SampleAirport, day: Day, closingHour: number): PastDay {
-  const end = instantAt(dateOf(day), zoneAt(airport.lat, airport.lon), closingHour);
+  const end = instantAt(dateOf(day), zoneOf(airport), closingHour);
   const hours = range(1, 25).map((back) => world.weatherAt(airport, end - back * HOUR_MS));
   const temps = hours.map(({ temp }) => temp);
   const melted = sum(hours, ({ kind, rainRate }) => (kind === 'snow' ? rainRate : 0));
@@ -53,9 +54,9 @@ function normalsOf(airport: SampleAirport): Cells[] {
 function stationsAt(airport: SampleAirport, index: number, world: World): WireStation[] {
   const { id, lat, lon, town } = airport;
   const random = alea(id);
-  const isVolunteer = town.population < POPULATIONS.volunteer;
+  const isVolunteer = town.population < SMALL_TOWN_POPULATION;
   const closingHour = isVolunteer ? 7 : 24;
-  const to = dayOf(localDate(world.now, zoneAt(lat, lon))) - 1;
+  const to = dayOf(localDate(world.now, zoneOf(airport))) - 1;
   const gapStart = firstOf(1975) + Math.floor(random() * 5000);
   const station: WireStation = {
     uid: 2 * index + 1,
@@ -76,7 +77,7 @@ function stationsAt(airport: SampleAirport, index: number, world: World): WireSt
     },
     normals: () => (isVolunteer ? null : normalsOf(airport)),
   };
-  if (town.population < POPULATIONS.thread) return [station];
+  if (!isCity(town)) return [station];
   const days = { from: firstOf(1871 + Math.floor(random() * 25)), to };
   return [
     station,

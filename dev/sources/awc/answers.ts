@@ -1,15 +1,13 @@
 /** Stands in for the Aviation Weather Center, with the airports that also report to Home. */
 import { HOUR_MS, MINUTE_MS } from '../../../core/time';
-import { airportsById, type SampleAirport } from '../../world/airports';
+import { airportsById, isCity, latestReportTime, type SampleAirport } from '../../world/airports';
 import { reply, type Answer } from '../reply';
 import { metarText, TAF_HOURS, tafText } from './coding';
 
-/** As often as the observations on Home, so that the two agree. */
-const METAR_EVERY_MS = 5 * MINUTE_MS;
 const TAF_EVERY_MS = 6 * HOUR_MS;
 const TAF_LEAD_MS = 40 * MINUTE_MS;
 
-const hasTaf = ({ town }: SampleAirport) => town.population > 50_000;
+const hasTaf = ({ town }: SampleAirport) => isCity(town);
 const rowsReply = (rows: object[]) => (rows.length > 0 ? reply(rows) : reply('', 204));
 
 async function airportsAsked(url: URL): Promise<SampleAirport[]> {
@@ -36,7 +34,7 @@ export const answerAirports: Answer = async ({ url }) => {
 };
 
 export const answerMetars: Answer = async ({ url }, world) => {
-  const time = world.now - (world.now % METAR_EVERY_MS) - METAR_EVERY_MS;
+  const time = latestReportTime(world.now);
   const rows = (await airportsAsked(url)).map((airport) => ({
     icaoId: airport.id,
     obsTime: time / 1000,

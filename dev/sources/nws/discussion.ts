@@ -5,8 +5,9 @@ import { compassPoint } from '../../../core/geo';
 import { formatInstant, HOUR_MS, MINUTE_MS, startOfHour } from '../../../core/time';
 import { airportsById, airportsNear, type SampleAirport } from '../../world/airports';
 import type { World } from '../../world/weather';
+import { zoneOf } from '../../world/zones';
 import { reply, type Answer } from '../reply';
-import { utcText, zoneOf } from './wire';
+import { utcText } from './wire';
 import { FALLS } from './wording';
 
 const wrap = (text: string, indent = '') =>

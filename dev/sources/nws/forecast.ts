@@ -4,8 +4,9 @@ import { toCelsius } from '../../../core/quantities';
 import { formatInstant, HOUR_MS, localHour, startOfHour } from '../../../core/time';
 import { groundMeters } from '../../world/heights';
 import type { SampleWeather, World } from '../../world/weather';
+import { zoneOf } from '../../world/zones';
 import { reply, type Answer } from '../reply';
-import { measured, pointOfGridUrl, utcText, zoneOf } from './wire';
+import { measured, pointOfGridUrl, utcText } from './wire';
 import { wordsAndIcon } from './wording';
 
 type Hour = SampleWeather & { time: number; isDaytime: boolean };

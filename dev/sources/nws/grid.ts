@@ -2,6 +2,7 @@
 import { range, sum } from 'd3-array';
 import { KM_PER_MILE, METERS_PER_FOOT, MM_PER_INCH, toCelsius } from '../../../core/quantities';
 import { HOUR_MS, startOfHour } from '../../../core/time';
+import { SNOW_PER_INCH } from '../../world/climate';
 import type { SampleWeather } from '../../world/weather';
 import { reply, type Answer } from '../reply';
 import { pointOfGridUrl, utcText } from './wire';
@@ -9,7 +10,6 @@ import { pointOfGridUrl, utcText } from './wire';
 const GRID_HOURS = 174;
 const AMOUNT_HOURS = 96;
 const AMOUNT_STEP_HOURS = 6;
-const SNOW_PER_WATER = 12;
 const NO_CEILING_FEET = -100;
 
 type Reading = (hour: SampleWeather) => number;
@@ -69,9 +69,7 @@ export const answerGrid: Answer = ({ url }, world) => {
       probabilityOfPrecipitation: percent((hour) => hour.pop),
       probabilityOfThunder: merged(null, ({ kind, pop }) => (kind === 'thunder' ? pop : 0)),
       quantitativePrecipitation: amounts((hour) => hour.rainRate),
-      snowfallAmount: amounts((hour) =>
-        hour.kind === 'snow' ? hour.rainRate * SNOW_PER_WATER : 0,
-      ),
+      snowfallAmount: amounts((hour) => (hour.kind === 'snow' ? hour.rainRate * SNOW_PER_INCH : 0)),
       iceAccumulation: amounts(() => 0),
       visibility: merged('m', (hour) => Math.ceil(hour.visibility) * KM_PER_MILE * 1000),
       ceilingHeight: merged('m', (hour) => ceilingFeet(hour) * METERS_PER_FOOT),

@@ -1,12 +1,11 @@
 import { milesBetween } from '../../../core/geo';
 import { HPA_PER_INHG, KM_PER_MILE, toCelsius } from '../../../core/quantities';
-import { MINUTE_MS } from '../../../core/time';
-import { airportsById, airportsNear } from '../../world/airports';
+import { airportsById, airportsNear, latestReportTime } from '../../world/airports';
+import { zoneOf } from '../../world/zones';
 import { reply, type Answer } from '../reply';
-import { measured, pointOfGridUrl, utcText, zoneOf } from './wire';
+import { measured, pointOfGridUrl, utcText } from './wire';
 import { cloudCoverOf, FALLS, iconUrl } from './wording';
 
-const REPORT_EVERY_MS = 5 * MINUTE_MS;
 const REPORTED_AS = { rain: 'Rain', snow: 'Snow', thunder: 'Thunderstorms and Rain' };
 
 export const answerStations: Answer = async ({ url }) => {
@@ -26,7 +25,7 @@ export const answerStations: Answer = async ({ url }) => {
 export const answerObservation: Answer = async ({ url }, world) => {
   const airport = (await airportsById()).get(url.pathname.split('/')[2] ?? '');
   if (!airport) return reply({ title: 'Not Found', status: 404 }, 404);
-  const time = world.now - (world.now % REPORT_EVERY_MS) - REPORT_EVERY_MS;
+  const time = latestReportTime(world.now);
   const weather = world.weatherAt(airport, time);
   const { temp, feelsLike, kind } = weather;
   const sky = cloudCoverOf(weather.cloud);

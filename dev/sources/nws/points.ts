@@ -1,7 +1,8 @@
 import { milesBetween, nearest } from '../../../core/geo';
 import { airportsNear, allTowns } from '../../world/airports';
+import { zoneOf } from '../../world/zones';
 import { reply, type Answer } from '../reply';
-import { API, cellAt, zoneOf } from './wire';
+import { API, cellAt } from './wire';
 
 /** Farther than this from every US town, a point is outside coverage. */
 const COVERAGE_MILES = 100;

@@ -1,5 +1,4 @@
 /** What the weather service's stand-ins share: its grid addresses and its measurement shape. */
-import zoneAt from '@photostructure/tz-lookup';
 import type { LatLon } from '../../../core/geo';
 
 export const API = 'https://api.weather.gov';
@@ -16,8 +15,6 @@ export function pointOfGridUrl(url: URL): LatLon {
   const [, x, y] = /(\d+),(\d+)/.exec(url.pathname) ?? [];
   return { lat: Number(y) / CELLS_PER_DEGREE - 90, lon: Number(x) / CELLS_PER_DEGREE - 180 };
 }
-
-export const zoneOf = ({ lat, lon }: LatLon) => zoneAt(lat, lon);
 
 export const measured = (unit: string, value: number | null) => ({
   unitCode: `wmoUnit:${unit}`,
