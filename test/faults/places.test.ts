@@ -11,10 +11,9 @@ import { pause } from '../../core/waiting';
 import { refillWidgets } from '../../core/widgets/refill';
 import { storedWeather } from '../../core/widgets/storedWeather';
 import { sampleFetch } from '../../dev/sources/sampleFetch';
-import { DENVER, NORTON, SPRINGFIELD, storedUser, testPlace } from '../support/places';
+import { DENVER, NORTON, SPRINGFIELD, storedUser, storeOf, testPlace } from '../support/places';
 import { SAMPLE_NOW } from '../support/preview';
 import { memoryStore, memoryWidgets, recording, testServices } from '../support/services';
-import { storeOf } from '../support/widgets';
 
 const now = () => SAMPLE_NOW;
 const sampleWeather = sampleFetch({ now, scenario: 'rainLater' });

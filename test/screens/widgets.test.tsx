@@ -8,9 +8,9 @@ import { HOUR_MS } from '../../core/time';
 import { readChoice, saveChoice } from '../../core/widgets/choices';
 import { WIDGET_KINDS } from '../../core/widgets/types';
 import { sampleFetch } from '../../dev/sources/sampleFetch';
-import { DENVER, SPRINGFIELD } from '../support/places';
+import { DENVER, SPRINGFIELD, storeOf } from '../support/places';
 import { switchableConnectivity, testServices } from '../support/services';
-import { feedsFor, LAYOUT_CASES, storeOf, WRITTEN_AT } from '../support/widgets';
+import { feedsFor, LAYOUT_CASES, WRITTEN_AT } from '../support/widgets';
 
 const { AppRegistry, NativeModules, Platform } = ReactNative;
 const mockPhone = { services: null, timelines: {}, placed: [], drawn: {} };

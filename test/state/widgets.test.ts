@@ -4,10 +4,10 @@ import { pause } from '../../core/waiting';
 import { sampleFetch } from '../../dev/sources/sampleFetch';
 import { useWeather } from '../../state/weather';
 import { WidgetRefill } from '../../state/widgets';
-import { SPRINGFIELD } from '../support/places';
+import { SPRINGFIELD, storeOf } from '../support/places';
 import { renderHook } from '../support/renderHook';
 import { memoryWidgets, testServices } from '../support/services';
-import { storeOf, WRITTEN_AT } from '../support/widgets';
+import { WRITTEN_AT } from '../support/widgets';
 
 vi.mock('react-native', () => ({ AppState: { addEventListener: () => ({ remove() {} }) } }));
 

@@ -7,15 +7,9 @@ import { stateForecastResource, type ForecastLayer } from '../../core/map/weathe
 import { rainFrameAt, timeSteps } from '../../core/map/weather/timeline';
 import { radarArea } from '../../core/radar/area';
 import { modelRunResource, radarHistoryResource } from '../../core/radar/frames';
-import type { Services } from '../../core/services';
-import { cacheOf, type LoadContext } from '../../core/storage/cache';
+import type { LoadContext } from '../../core/storage/cache';
 import { forecastXml } from '../../dev/sources/map/ndfd';
-import { reply, testServices } from './services';
-
-export function loadContext(overrides: Partial<Services>): LoadContext {
-  const services = testServices(overrides);
-  return { services, cache: cacheOf(services) };
-}
+import { loadContext, reply } from './services';
 
 export const FORECAST_START = Date.UTC(2026, 5, 10, 18);
 const FAIR = { temp: 60, cloud: 20, wind: 10, windFrom: 270 };

@@ -3,6 +3,7 @@ import { pointKey } from '../../core/geo';
 import type { Place } from '../../core/places/place';
 import type { StateCode } from '../../core/places/states';
 import type { Settings } from '../../core/settings';
+import { memoryStore } from './services';
 
 export function testPlace(
   name: `${string}, ${StateCode}`,
@@ -40,3 +41,6 @@ export function storedUser(places: Place[], settings: Partial<Settings> = {}) {
     'plainair.settings': stored({ disclaimerAccepted: true, ...settings }),
   };
 }
+
+export const storeOf = (places: Place[], settings?: Partial<Settings>) =>
+  memoryStore(new Map(Object.entries(storedUser(places, settings))));

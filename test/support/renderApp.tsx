@@ -2,9 +2,9 @@
 import { renderRouter } from 'expo-router/testing-library';
 import { sampleFetch } from '../../dev/sources/sampleFetch';
 import { ServicesProvider } from '../../state/services';
-import { SPRINGFIELD, storedUser } from './places';
+import { SPRINGFIELD, storeOf } from './places';
 import { SAMPLE_NOW } from './preview';
-import { memoryStore, testServices } from './services';
+import { testServices } from './services';
 
 const now = () => SAMPLE_NOW;
 
@@ -12,7 +12,7 @@ export async function renderApp(path, { places = [SPRINGFIELD], settings, ...ove
   const services = testServices({
     now,
     fetch: sampleFetch({ now, scenario: 'rainLater' }),
-    store: memoryStore(new Map(Object.entries(storedUser(places, settings)))),
+    store: storeOf(places, settings),
     ...overrides,
   });
   await renderRouter('app', {

@@ -2,6 +2,7 @@
 import type { Fetch } from '../../core/services';
 import { MINUTE_MS } from '../../core/time';
 import { sourceOf } from '../../dev/sources/catalog';
+import { utcText } from '../../dev/sources/nws/wire';
 import { reply } from '../../dev/sources/reply';
 import { samplesIn, sampleText } from './samples';
 
@@ -16,7 +17,7 @@ function withTimeStamps(text: string, path: string): string {
   const [, now = NaN] = Object.entries(RECORDED_AT).find(([name]) => path.includes(name)) ?? [];
   return text.replace(/date:now ([+-]\d+) seconds( \/ )?/g, (_, seconds, slash) => {
     const time = Math.round((now + seconds * 1000) / MINUTE_MS) * MINUTE_MS;
-    return `${new Date(time).toISOString().slice(0, 19)}+00:00${slash ? '/' : ''}`;
+    return utcText(time) + (slash ? '/' : '');
   });
 }
 

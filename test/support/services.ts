@@ -8,6 +8,7 @@ import type {
   Services,
   WidgetHost,
 } from '../../core/services';
+import { cacheOf, type LoadContext } from '../../core/storage/cache';
 import type {
   MapShot,
   PlacedWidget,
@@ -121,4 +122,15 @@ export function testServices(overrides: Partial<Services> = {}) {
     widgets: memoryWidgets({ isOn: false }),
     ...overrides,
   } satisfies Partial<Services>;
+}
+
+export function loadContext(overrides: Partial<Services>): LoadContext {
+  const services = testServices(overrides);
+  return { services, cache: cacheOf(services) };
+}
+
+/** For calling a client: every request gets this reply. */
+export function answering(...answer: Parameters<typeof reply>) {
+  const { fetch, urls } = recording(async () => reply(...answer));
+  return { services: testServices({ fetch }), urls };
 }

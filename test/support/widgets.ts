@@ -10,17 +10,14 @@ import { DAY_MS, HOUR_MS } from '../../core/time';
 import { nowcastsResource, pictureResource } from '../../core/widgets/radarResources';
 import { writeWidgets } from '../../core/widgets/write';
 import { situation } from './forecasts';
-import { SPRINGFIELD, storedUser } from './places';
-import { memoryStore, memoryWidgets, testServices } from './services';
+import { SPRINGFIELD, storeOf } from './places';
+import { memoryWidgets, testServices } from './services';
 
 export const LONG_NAME = 'Grandma and Grandpa’s cabin on Lake Chaubunagungamaug, Mass.';
 
 /** 10:15 am on May 7. */
 const MILD = { at: 10.25, temps: [74, 55], station: { temp: 68, pressure: 29.92 } };
 export const WRITTEN_AT = situation(MILD).now;
-
-export const storeOf = (places, settings) =>
-  memoryStore(new Map(Object.entries(storedUser(places, settings))));
 
 /** Rates in inches an hour, ten minutes apart. */
 export const nowcastOf = (start, rates) =>

@@ -12,12 +12,9 @@ import { SCENARIOS } from '../../../dev/world/scenarios';
 import { SPRINGFIELD } from '../../support/places';
 import { decodeSample, figuresIn, linesOf, toMph } from '../../support/sampleReports';
 import { hasSamples, samplesIn, sampleText } from '../../support/samples';
-import { recording, reply, testServices } from '../../support/services';
+import { answering, recording, reply, testServices } from '../../support/services';
 
 const now = () => Date.parse('2026-05-07T15:10Z');
-const answering = (body, status) => ({
-  services: testServices({ fetch: async () => reply(body, status) }),
-});
 const sampleCache = (scenario = 'fair') =>
   cacheOf(testServices({ now, fetch: sampleFetch({ now, scenario }) }));
 const idsOf = (airports) => airports.map(({ id }) => id);

@@ -16,10 +16,10 @@ import { cacheOf } from '../../../core/storage/cache';
 import { DAY_MS } from '../../../core/time';
 import { sampleFetch } from '../../../dev/sources/sampleFetch';
 import { madeUpRecord, madeUpStation } from '../../support/madeUpClimate';
-import { DENVER, SPRINGFIELD, storedUser, testPlace } from '../../support/places';
+import { DENVER, SPRINGFIELD, storeOf, testPlace } from '../../support/places';
 import { acisServing } from '../../support/sampleClimate';
 import { hasSamples, sampleText } from '../../support/samples';
-import { memoryStore, reply, testServices } from '../../support/services';
+import { reply, testServices } from '../../support/services';
 
 const NOW = Date.parse('2026-05-07T15:00:00Z');
 
@@ -197,7 +197,7 @@ describe('choosing a station', () => {
   );
 
   test("a choice is kept for its place, and a deleted place's is dropped", async () => {
-    const store = memoryStore(new Map(Object.entries(storedUser([SPRINGFIELD, DENVER]))));
+    const store = storeOf([SPRINGFIELD, DENVER]);
     const services = testServices({ store });
     const afterRestart = () => stationChoicesOf(testServices({ store })).load();
     await chooseStation(services, DENVER.id, 'DENthr 9');

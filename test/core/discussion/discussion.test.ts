@@ -8,9 +8,8 @@ import { sampleFetch } from '../../../dev/sources/sampleFetch';
 import { SPRINGFIELD } from '../../support/places';
 import { recordedNws } from '../../support/sampleNws';
 import { hasSamples, sampleText } from '../../support/samples';
-import { recording, reply, testServices } from '../../support/services';
+import { answering, recording, reply, testServices } from '../../support/services';
 
-const answering = (body) => ({ services: testServices({ fetch: async () => reply(body) }) });
 const blocksIn = (...lines) =>
   layOutDiscussion(lines.join('\n')).sections.flatMap(({ blocks }) => blocks);
 

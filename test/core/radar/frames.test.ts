@@ -9,8 +9,7 @@ import { HOUR_MS, MINUTE_MS } from '../../../core/time';
 import { pause } from '../../../core/waiting';
 import { sampleFetch } from '../../../dev/sources/sampleFetch';
 import { createWorld } from '../../../dev/world/weather';
-import { loadContext } from '../../support/mapWeather';
-import { recording, reply, switchableConnectivity } from '../../support/services';
+import { loadContext, recording, reply, switchableConnectivity } from '../../support/services';
 
 const NOW = Date.UTC(2026, 5, 10, 18, 5);
 const now = () => NOW;

@@ -7,11 +7,8 @@ import { lookUpPoint } from '../../../core/sources/nws/points';
 import { NORTON } from '../../support/places';
 import { nwsSample } from '../../support/sampleNws';
 import { hasSamples, samplesIn } from '../../support/samples';
-import { reply, testServices } from '../../support/services';
+import { answering, reply } from '../../support/services';
 
-const answering = (body, status) => ({
-  services: testServices({ fetch: async () => reply(body, status) }),
-});
 const recorded = (path) => answering(nwsSample(`nws/${path}`));
 const forecastIn = (path) => fetchForecast(recorded(path), '', 'here');
 const named = (pattern) => samplesIn('nws', pattern).map((path) => path.replace('nws/', ''));

@@ -13,15 +13,10 @@ import {
 } from '../../../core/sources/mrms';
 import { colorScale } from '../../../core/sources/radarPicture';
 import { hasSamples, sampleBytes, sampleText } from '../../support/samples';
-import { recording, reply, testServices } from '../../support/services';
+import { answering } from '../../support/services';
 
 const AREA = radarArea('MI')!;
 const RUN = Date.UTC(2026, 8, 27, 17);
-
-function answering(body: string | Uint8Array) {
-  const { fetch, urls } = recording(async () => reply(body));
-  return { services: testServices({ fetch }), urls };
-}
 
 const recorded = (name: string) => answering(sampleBytes(`map/radar/recorded/${name}`));
 

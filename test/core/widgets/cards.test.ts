@@ -7,9 +7,9 @@ import { rainFace } from '../../../core/widgets/rainFace';
 import { DEFAULT_READINGS, READINGS } from '../../../core/widgets/readings';
 import { shownAt } from '../../../core/widgets/timeline';
 import { situation } from '../../support/forecasts';
-import { SPRINGFIELD } from '../../support/places';
+import { SPRINGFIELD, storeOf } from '../../support/places';
 import { testServices } from '../../support/services';
-import { feedsFor, nowcastOf, storeOf, WRITTEN_AT } from '../../support/widgets';
+import { feedsFor, nowcastOf, WRITTEN_AT } from '../../support/widgets';
 
 const cardAfter = ({ timeline }, ms) => shownAt(timeline, WRITTEN_AT + ms)[0];
 const DRY = [0, 0, 0, 0, 0, 0, 0];

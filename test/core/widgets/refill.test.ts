@@ -8,7 +8,7 @@ import { refillWidgets } from '../../../core/widgets/refill';
 import { shownAt } from '../../../core/widgets/timeline';
 import { sourceOf } from '../../../dev/sources/catalog';
 import { sampleFetch } from '../../../dev/sources/sampleFetch';
-import { DENVER, SPRINGFIELD, testPlace } from '../../support/places';
+import { DENVER, SPRINGFIELD, storeOf, testPlace } from '../../support/places';
 import { SAMPLE_NOW } from '../../support/preview';
 import {
   memoryFiles,
@@ -17,7 +17,6 @@ import {
   switchableConnectivity,
   testServices,
 } from '../../support/services';
-import { storeOf } from '../../support/widgets';
 
 const only = (kind, placeId = null) => [{ kind, placeId }];
 

@@ -16,8 +16,8 @@ import { DASH } from '../../../../core/quantities';
 import { runSliced } from '../../../../core/slices';
 import { HOUR_MS, MINUTE_MS } from '../../../../core/time';
 import { madeUpModel, PEAK } from '../../../support/madeUpLand';
-import { FORECAST_START, forecasting, loadContext } from '../../../support/mapWeather';
-import { recording } from '../../../support/services';
+import { FORECAST_START, forecasting } from '../../../support/mapWeather';
+import { loadContext, recording } from '../../../support/services';
 
 const model = await madeUpModel('CO');
 const ATOLLS_OFF_THE_MAP = ['Wake Island', 'Taulaga'];

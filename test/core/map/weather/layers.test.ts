@@ -23,14 +23,9 @@ import { toEcho } from '../../../../core/radar/echo';
 import { runSliced } from '../../../../core/slices';
 import { sampleFetch } from '../../../../dev/sources/sampleFetch';
 import { madeUpModel, PEAK } from '../../../support/madeUpLand';
-import {
-  FORECAST_START,
-  forecasting,
-  loadAllRain,
-  loadContext,
-  loadLayer,
-} from '../../../support/mapWeather';
+import { FORECAST_START, forecasting, loadAllRain, loadLayer } from '../../../support/mapWeather';
 import { nativeStyleFaults } from '../../../support/nativeStyle';
+import { loadContext } from '../../../support/services';
 
 const model = await madeUpModel('CO');
 const STYLE = { look: 'light', pitch: 45, isRainOn: true, isTemperatureOn: true } as const;
