@@ -9,23 +9,21 @@ import type { UvHour } from './types';
 
 const TTL_MIN = 60;
 
-async function nearestZip(place: Place): Promise<string | undefined> {
-  const towns = (await loadTowns(place.stateCode)).filter(({ zips }) => zips.length > 0);
-  return nearest(towns, place)?.zips[0];
-}
-
 /** The status that the EPA gives an unknown ZIP code is unconfirmed, so any refusal counts. */
 const isRefusal = (error: unknown) =>
   error instanceof SourceError && (error.kind === 'shape' || error.kind === 'status');
 
-/** The EPA takes no coordinates. It gets a ZIP code, then the town, and never the user's own name for it. */
+/** The EPA gets a bundled ZIP code or town. The place's own town may be an address that was typed. */
 export const uvResource = (place: Place): Resource<UvHour[]> => ({
   key: `uv/${placeKey(place)}`,
   ttlMin: TTL_MIN,
   async load(context) {
-    const { town, stateCode, timeZone } = place;
+    const { stateCode, timeZone } = place;
+    const towns = await loadTowns(stateCode);
+    const town = nearest(towns, place)!.name;
     const byTown = () => fetchUvHours(context, { town, stateCode }, timeZone);
-    const zip = await nearestZip(place);
+    const withZips = towns.filter(({ zips }) => zips.length > 0);
+    const zip = nearest(withZips, place)?.zips[0];
     if (!zip) return byTown();
     return fetchUvHours(context, { zip }, timeZone).catch((error: unknown) => {
       if (!isRefusal(error)) throw error;

@@ -68,7 +68,7 @@ test('any hour of any date is read on the place’s clock', () =>
   ));
 
 test.each([reply({ error: 'Unknown' }), reply([]), reply('', 404)])(
-  'after a refused ZIP code (%#) the town is asked for, never the user’s name for it',
+  'after a refused ZIP code (%#) the town is asked for, never what the user typed',
   async (refusal) => {
     const { fetch, urls } = recording(async (url) =>
       url.includes('/ZIP/') ? refusal : reply([row('Jul/09/2026 12 PM', 9)]),
@@ -76,6 +76,7 @@ test.each([reply({ error: 'Unknown' }), reply([]), reply('', 404)])(
     const place = {
       ...testPlace('Santa Fe, NM', 35.687, -105.9378, 'America/Denver'),
       name: 'Mom',
+      town: '12 Canyon Road',
     };
     const { body } = await cacheOf(testServices({ fetch })).get(uvResource(place));
     expect(body).toHaveLength(1);
