@@ -120,6 +120,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: BUNDLE_ID,
+    // A cloud backup would hold the places and the phone's recent positions. iOS leaves them out too.
+    allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
       monochromeImage: './assets/mark.png',

@@ -88,6 +88,10 @@ test('Android asks for foreground location and the network, and nothing else', (
   ]);
 });
 
+test('Android does not copy the places to a cloud backup', () => {
+  expect(readAndroid('AndroidManifest.xml').manifest.application.allowBackup).toBe('false');
+});
+
 test('neither project mirrors the layout on a phone set to a right-to-left language', () => {
   expect(readAndroid('AndroidManifest.xml').manifest.application.supportsRtl).toBe('false');
   expect(readPlist('Plainair/Info.plist')).toContain('supportsRTL</key><false/>');
