@@ -48,7 +48,7 @@ async function placeAirports() {
     cells.add(cell);
     const id = freeId(town, offices);
     offices.add(id.slice(1));
-    const name = `${town.name} ${isCity(town) ? 'Regional' : 'Municipal'} SampleAirport`;
+    const name = `${town.name} ${isCity(town) ? 'Regional' : 'Municipal'} Airport`;
     byId.set(id, { id, name, town, lat: town.lat + 0.03, lon: town.lon + 0.03 });
   }
   return byId;
