@@ -11,30 +11,31 @@ import { FlatMap, MAP_SIZE } from '../support/FlatMap';
 import { standInForMapLibre } from '../support/mapLibreModules';
 import { nativeStyleFaults } from '../support/nativeStyle';
 import { SAMPLE_NOW } from '../support/preview';
-import { testPlace } from '../support/places';
+import { DOVER } from '../support/places';
 import { renderApp } from '../support/renderApp';
-import { recording, reply, switchableConnectivity, testServices } from '../support/services';
+import {
+  recording,
+  remembering,
+  reply,
+  switchableConnectivity,
+  testServices,
+} from '../support/services';
 
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
 
-// A small state, so that its eighteen frames are quick to make.
-const DOVER = testPlace('Dover, DE', 39.1582, -75.5244, 'America/New_York');
 const PATIENT = { timeout: 60_000 };
 
-const sampleWeather = sampleFetch({ now: () => SAMPLE_NOW, scenario: 'storms' });
-const replies = new Map();
+const sampleWeather = remembering(sampleFetch({ now: () => SAMPLE_NOW, scenario: 'storms' }));
 
 async function openMap({ faults = {}, layers = ['radar'], ...overrides } = {}) {
   const clock = { now: SAMPLE_NOW };
   const now = () => clock.now;
   const { fetch, urls } = recording(async (url, request) => {
     if (faults[sourceOf(url)]) return reply('', faults[sourceOf(url)]);
-    // Sample pictures are slow to paint, so the tests share them.
-    if (!replies.has(url)) replies.set(url, await sampleWeather(url, request));
-    return replies.get(url);
+    return sampleWeather(url, request);
   });
   const settings = { mapLayers: layers };
   const options = { places: [DOVER], settings, now, fetch, MapView: FlatMap, ...overrides };
