@@ -1,6 +1,14 @@
 /** The app's own figures against those that ACIS, the weather service and NCEI publish. */
 import { describe, expect, test } from 'vitest';
-import { allIn, dateOf, dayOf, monthSpan, slotOf, yearOf } from '../../../core/climate/calendar';
+import {
+  allIn,
+  dateOf,
+  dayOf,
+  monthSpan,
+  slotOf,
+  yearOf,
+  yearSpan,
+} from '../../../core/climate/calendar';
 import { inEarlierYears, standingOf } from '../../../core/climate/dateHistory';
 import { isOfKind } from '../../../core/climate/dayKinds';
 import { averageOf, NORMAL_YEARS } from '../../../core/climate/normals';
@@ -10,6 +18,7 @@ import { entryIn, recordFigures } from '../../../core/climate/sections/records';
 import { trendFigures } from '../../../core/climate/sections/trends';
 import { yearFigures } from '../../../core/climate/sections/year';
 import { degreeDays, tally } from '../../../core/climate/summary';
+import { trendOf } from '../../../core/climate/trend';
 import { packRows } from '../../../core/sources/acis/cells';
 import { finish } from '../../support/madeUpClimate';
 import { sampleHistory, sampleRows } from '../../support/sampleClimate';
@@ -160,13 +169,24 @@ describe.skipIf(!hasSamples)('published figures', () => {
     expect(spells[0]).toEqual({ kind: 'hot', runs: [span('1953-08-24', '1953-09-04')] });
   });
 
+  // Fort Collins lacks single winter days before 1988. A plain mean of a year's days then runs warm,
+  // which the app's mean of its months does not.
   test.each([
-    ['denver_co', 0.2],
-    ['fort_collins_co', 0.66],
-  ])('%s warmed by %f° a decade from 1970 to 2014, to within 0.01°', async (site, perDecade) => {
-    const { mean } = finish(trendFigures(await sampleHistory(site, '2014-12-31')));
-    expect(Math.abs(mean.trend.perDecade - perDecade)).toBeLessThan(0.01);
-  });
+    ['denver_co', '0.20', '0.197'],
+    ['fort_collins_co', '0.66', '0.668'],
+  ])(
+    '%s warmed %s° a decade from 1970 to 2014 by its days, and %s° by its months',
+    async (site, byDays, byMonths) => {
+      const history = await sampleHistory(site, '2014-12-31');
+      const { complete, trend } = finish(trendFigures(history)).mean;
+      const plainMeans = complete.map(({ when }) => ({
+        when,
+        value: tally(history.record, 'mean', yearSpan(when)).value,
+      }));
+      expect(trendOf(plainMeans).perDecade.toFixed(2)).toBe(byDays);
+      expect(trend.perDecade.toFixed(3)).toBe(byMonths);
+    },
+  );
 
   test('winters without a freeze are counted: 21 in 30 at Phoenix, and all at Lihue', async () => {
     const phoenix = finish(seasonDates(await sampleHistory('phoenix_az'), 'freeze'));
