@@ -47,3 +47,6 @@ export const SHADOW = {
   card: '0 8px 22px -8px rgba(9, 40, 42, 0.16)',
   floating: '0 4px 14px rgba(0, 0, 0, 0.15), 0 0 0 1px rgba(127, 150, 150, 0.14)',
 } as const;
+
+/** The way that the gradient behind a sentence runs. */
+export const GRADIENT_SLANT = { start: { x: 0.8, y: 0 }, end: { x: 0.2, y: 1 } } as const;

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, type ViewProps } from 'react-native';
 import { skyTone, type Sky } from '../core/forecast/condition';
-import { RADIUS, SKY_GRADIENTS, SPACE } from '../theme';
+import { GRADIENT_SLANT, RADIUS, SKY_GRADIENTS, SPACE } from '../theme';
 
 export interface SkyPanelProps extends Pick<ViewProps, 'style' | 'children'> {
   sky: Sky | null;
@@ -13,8 +13,7 @@ export function SkyPanel({ sky, isNight, style, children }: SkyPanelProps) {
   return (
     <LinearGradient
       colors={SKY_GRADIENTS[skyTone(sky, isNight)]}
-      start={{ x: 0.8, y: 0 }}
-      end={{ x: 0.2, y: 1 }}
+      {...GRADIENT_SLANT}
       style={[styles.panel, style]}
     >
       {children}

@@ -79,8 +79,8 @@ export function valueAxis(
   };
 }
 
-/** For whole numbers that each own a slot, such as years or the days of a week. */
-export const slotAxis = (first: number, last: number, ticks: Tick[]): Axis => ({
-  domain: [first - 0.5, last + 0.5],
+/** For values that each own a slot, such as years, days or hours. */
+export const slotAxis = (first: number, last: number, ticks: Tick[], slot = 1): Axis => ({
+  domain: [first - slot / 2, last + slot / 2],
   ticks,
 });

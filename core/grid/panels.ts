@@ -1,6 +1,6 @@
 /** The next 48 hours as charts: which readings share one, and what is said about each. */
 import { extent, max, sum } from 'd3-array';
-import { valueAxis, type Axis } from '../chart/axis';
+import { slotAxis, valueAxis, type Axis } from '../chart/axis';
 import { formatValue, QUANTITIES, type Units } from '../quantities';
 import { formatInstant, HOUR_MS, localHour, startOfHour } from '../time';
 import { listWords } from '../wording';
@@ -66,14 +66,11 @@ export const hourLabel = (time: number, zone: string) => formatInstant(time, zon
 export function hourAxis(times: number[], zone: string): Axis & { midnights: number[] } {
   const marked = times.filter((time) => localHour(time, zone) % 12 === 0);
   const midnights = marked.filter((time) => localHour(time, zone) === 0);
-  return {
-    domain: [times[0]! - HOUR_MS / 2, times.at(-1)! + HOUR_MS / 2],
-    ticks: marked.map((at) => ({
-      at,
-      label: midnights.includes(at) ? formatInstant(at, zone, 'ddd') : 'Noon',
-    })),
-    midnights,
-  };
+  const ticks = marked.map((at) => ({
+    at,
+    label: midnights.includes(at) ? formatInstant(at, zone, 'ddd') : 'Noon',
+  }));
+  return { ...slotAxis(times[0]!, times.at(-1)!, ticks, HOUR_MS), midnights };
 }
 
 /** A sixth of a small total needs a further decimal, or a wet hour would read as dry. */

@@ -3,7 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Headline } from '../../core/climate/words/phrases';
-import { DEPARTURE_GRADIENTS, ON_SKY, SPACE } from '../../theme';
+import { DEPARTURE_GRADIENTS, GRADIENT_SLANT, ON_SKY, SPACE } from '../../theme';
 import { Card } from '../Card';
 import { useAnnouncement } from '../screenReader';
 import { Text } from '../Text';
@@ -19,12 +19,7 @@ export function Opening({ headline: { sentence, detail, tone }, control, childre
   useAnnouncement(sentence);
   return (
     <Card isFlush>
-      <LinearGradient
-        colors={DEPARTURE_GRADIENTS[tone]}
-        start={{ x: 0.8, y: 0 }}
-        end={{ x: 0.2, y: 1 }}
-        style={styles.words}
-      >
+      <LinearGradient colors={DEPARTURE_GRADIENTS[tone]} {...GRADIENT_SLANT} style={styles.words}>
         {control}
         <Text testID="climate-sentence" variant="heading" color={ON_SKY.text}>
           {sentence}

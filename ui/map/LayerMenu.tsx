@@ -6,8 +6,7 @@ import { useChangeSettings, useSettings } from '../../state/userData';
 import { RADIUS, SHADOW, SPACE, useTheme } from '../../theme';
 import { RoundButton } from '../buttons';
 import { useClearance } from '../clearance';
-import { Icon } from '../Icon';
-import { ListRow } from '../rows';
+import { PickRow } from '../PickRow';
 import { useBackToClose } from './useBackToClose';
 
 const CARD_WIDTH = 272;
@@ -58,27 +57,17 @@ function Toggles({ onClose }: { onClose(): void }) {
         style={[styles.card, { backgroundColor: colors.floating }]}
       >
         <ScrollView alwaysBounceVertical={false} style={styles.clip}>
-          {MAP_LAYERS.map((layer) => {
-            const isOn = mapLayers.includes(layer);
-            return (
-              <ListRow
-                key={layer}
-                role="switch"
-                aria-checked={isOn}
-                icon={layer}
-                label={LAYER_NAMES[layer]}
-                hint={HINTS[layer]}
-                onPress={() => toggle(layer)}
-                trailing={
-                  isOn ? (
-                    <Icon name="on" size={24} tone="accent" weight="fill" />
-                  ) : (
-                    <Icon name="off" size={24} />
-                  )
-                }
-              />
-            );
-          })}
+          {MAP_LAYERS.map((layer) => (
+            <PickRow
+              key={layer}
+              role="switch"
+              icon={layer}
+              label={LAYER_NAMES[layer]}
+              hint={HINTS[layer]}
+              isPicked={mapLayers.includes(layer)}
+              onPress={() => toggle(layer)}
+            />
+          ))}
         </ScrollView>
       </View>
     </View>

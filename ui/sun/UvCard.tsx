@@ -1,6 +1,6 @@
 /** A day's UV index: its peak, and a bar for each hour in the color of its category. */
 import { View } from 'react-native';
-import { valueAxis } from '../../core/chart/axis';
+import { slotAxis, valueAxis } from '../../core/chart/axis';
 import type { AstroDay } from '../../core/sun/types';
 import { UV_CATEGORIES, uvCategory, uvWords } from '../../core/sun/uv';
 import { formatHour, HOUR_MS } from '../../core/time';
@@ -17,6 +17,7 @@ export function UvCard({ day: { uvHourly: hours, date }, zone }: { day: AstroDay
   const { colors } = useTheme();
   const { peak, when } = uvWords(hours, date, zone);
   const times = hours.map(({ time }) => time);
+  const ticks = times.map((at) => ({ at, label: formatHour(at, zone) }));
   const bars = hours.map(({ time, index }) => ({
     x: time,
     from: 0,
@@ -43,10 +44,7 @@ export function UvCard({ day: { uvHourly: hours, date }, zone }: { day: AstroDay
       </View>
       <Chart
         summary={`UV index by hour. ${when}: ${peak}`}
-        x={{
-          domain: [times[0]! - HOUR_MS / 2, times.at(-1)! + HOUR_MS / 2],
-          ticks: times.map((at) => ({ at, label: formatHour(at, zone) })),
-        }}
+        x={slotAxis(times[0]!, times.at(-1)!, ticks, HOUR_MS)}
         y={valueAxis('uv', labelTops, 'us', { including: [0, STRONG_INDEX] })}
         stops={times}
         read={read}

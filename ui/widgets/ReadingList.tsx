@@ -1,8 +1,8 @@
 import { QUANTITIES } from '../../core/quantities';
 import { READINGS, type Reading } from '../../core/widgets/readings';
 import { useServices } from '../../state/services';
+import { PickRow } from '../PickRow';
 import { RowGroup } from '../rows';
-import { PickRow } from './PickRow';
 
 export interface ReadingListProps {
   title?: string;

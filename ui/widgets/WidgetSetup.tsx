@@ -10,11 +10,11 @@ import { usePlaces, useSettings } from '../../state/userData';
 import { SPACE, useTheme } from '../../theme';
 import { RoundButton } from '../buttons';
 import { Notice } from '../Notice';
+import { PickRow } from '../PickRow';
 import { RowGroup } from '../rows';
 import { LookProvider } from '../shell/LookProvider';
 import { useFontsSettled } from '../shell/useFontsSettled';
 import { Text } from '../Text';
-import { PickRow } from './PickRow';
 import { ReadingList } from './ReadingList';
 import { SaveBar } from './SaveBar';
 

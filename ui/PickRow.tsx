@@ -1,11 +1,12 @@
-import { Icon } from '../Icon';
-import { ListRow, type ListRowProps } from '../rows';
+import { Icon } from './Icon';
+import { ListRow, type ListRowProps } from './rows';
 
-export interface PickRowProps extends Pick<ListRowProps, 'label' | 'hint' | 'onPress'> {
-  role: 'checkbox' | 'radio';
+export interface PickRowProps extends Pick<ListRowProps, 'icon' | 'label' | 'hint' | 'onPress'> {
+  role: 'checkbox' | 'radio' | 'switch';
   isPicked: boolean;
 }
 
+/** A row with a circle that is ticked or empty. */
 export function PickRow({ isPicked, ...row }: PickRowProps) {
   const mark = isPicked ? (
     <Icon name="on" size={24} tone="accent" weight="fill" />
