@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { DAY_MS } from '../../core/time';
 import { SPRINGFIELD, testPlace } from '../support/places';
-import { inDevPanel, openApp, SAMPLE_NOW } from '../support/preview';
+import { inDevPanel, openApp, press, SAMPLE_NOW } from '../support/preview';
 
 const places = [SPRINGFIELD];
 const UNAVAILABLE = 'Data unavailable right now';
@@ -10,7 +10,7 @@ test.use({ timezoneId: 'Asia/Tokyo' });
 
 test('a tap on a chart gives its value, and the charts come back offline', async ({ page }) => {
   await openApp(page, { places, path: '/nerd' });
-  await page.getByRole('button', { name: /^Charts/ }).click();
+  await press(page, /^Charts/);
   const temperature = page.getByRole('slider', {
     name: /^Temperature over the next 48 hours: \d+° to \d+°/,
   });
@@ -59,12 +59,12 @@ test('a new user is told when the first row will come, and forecasts outlast the
   });
   await expect(page.getByText('Your first row will come on Saturday')).toBeVisible();
   await page.locator('.tag').click();
-  await page.getByRole('button', { name: /past week/ }).click();
+  await press(page, /past week/);
   await expect(page.getByTestId('score-row')).toHaveCount(21);
   await expect(page.getByText(UNAVAILABLE)).toBeVisible();
 
   await inDevPanel(page, () => page.locator('select[name=observedDays]').selectOption(''));
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await press(page, 'Retry');
   await expect(page.getByText('Over 7 days')).toHaveCount(3);
 });
 

@@ -3,14 +3,13 @@ import { expect, test } from '@playwright/test';
 import { sourceOf } from '../../dev/sources/catalog';
 import { madeUpStation } from '../support/madeUpClimate';
 import { SPRINGFIELD } from '../support/places';
-import { inDevPanel, openApp } from '../support/preview';
+import { inDevPanel, openApp, press } from '../support/preview';
 import { acisServing, climateVisit } from '../support/sampleClimate';
 import { hasSamples } from '../support/samples';
 import { reply } from '../support/services';
 
 const shown = (locator) => locator.filter({ visible: true }).first();
 const sentenceOf = (page) => shown(page.getByTestId('climate-sentence'));
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const expectText = (page, text) => expect(shown(page.getByText(text))).toBeVisible();
 
 async function expectSection(page, name, sentence, ...texts) {

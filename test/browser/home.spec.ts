@@ -3,7 +3,7 @@ import { MINUTE_MS } from '../../core/time';
 import { sourceOf } from '../../dev/sources/catalog';
 import { sampleFetch } from '../../dev/sources/sampleFetch';
 import { DENVER, SPRINGFIELD } from '../support/places';
-import { addTown, inDevPanel, openApp, openTab, SAMPLE_NOW } from '../support/preview';
+import { addTown, inDevPanel, openApp, openTab, press, SAMPLE_NOW } from '../support/preview';
 import { RECORDED_AT, recordedNws } from '../support/sampleNws';
 import { hasSamples } from '../support/samples';
 import { recording, reply } from '../support/services';
@@ -65,7 +65,7 @@ test('with no cache, Home says why it is empty and recovers', async ({ page }) =
   await inDevPanel(page, () => page.getByLabel('Airplane mode').uncheck());
   await expect(page.getByText('Data unavailable right now')).toBeVisible();
   await inDevPanel(page, () => page.locator('[name=points]').selectOption(''));
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await press(page, 'Retry');
   await expect(page.getByTestId('sentence')).toBeVisible();
 });
 

@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 import { DENVER, NORTON, SPRINGFIELD, testPlace } from '../support/places';
-import { inDevPanel, openApp, openTab, SAMPLE_NOW } from '../support/preview';
+import { inDevPanel, openApp, openTab, press, SAMPLE_NOW } from '../support/preview';
 import { longPress, realMapData, shareOfMap } from '../support/sampleMap';
 import { RECORDED_AT, recordedNws } from '../support/sampleNws';
 import { hasSamples } from '../support/samples';
@@ -91,7 +91,7 @@ test('the map loads with its tab, turns and resets, and opens again offline', as
   await page.mouse.move(300, 470, { steps: 3 });
   await page.mouse.up({ button: 'right' });
   await expect.poll(() => pinFoot(page)).not.toEqual(home);
-  await page.getByRole('button', { name: 'Reset view' }).click();
+  await press(page, 'Reset view');
   await expect.poll(() => pinFoot(page)).toEqual(home);
 
   await expect(page.getByTestId('time-label')).toContainText('Observed');

@@ -2,7 +2,7 @@
 import { expect, test } from '@playwright/test';
 import { buildSync } from 'esbuild';
 import { DENVER, SPRINGFIELD } from '../support/places';
-import { openApp, openTab } from '../support/preview';
+import { openApp, openTab, press } from '../support/preview';
 
 const [yoga] = buildSync({
   entryPoints: ['test/support/yogaLayout.js'],
@@ -23,7 +23,6 @@ async function open(page, path) {
 
 const shown = (page, text) =>
   page.getByText(text, { exact: true }).filter({ visible: true }).last();
-const press = (page, name) => page.getByRole('button', { name }).first().click();
 
 /** Once the sign shows that the screen has loaded. */
 async function expectSameOnPhone(sign) {
@@ -40,13 +39,13 @@ test('Home, a day, Places and Settings are laid out on a phone as here', async (
   await press(page, 'Places');
   await press(page, 'Use my location');
   await expectSameOnPhone(page.getByRole('alert'));
-  await press(page, 'Rename');
+  await press(page, 'Rename Springfield, IL');
   await expectSameOnPhone(shown(page, 'Rename place'));
   await press(page, 'Cancel');
   await press(page, 'Back');
   await openTab(page, 'Settings');
   await expectSameOnPhone(shown(page, 'Detail level'));
-  await press(page, 'Nerd board');
+  await press(page, /^Nerd board/);
   await expectSameOnPhone(shown(page, '4 of 4 picked'));
 });
 
@@ -61,7 +60,7 @@ test('the Nerd screens are laid out on a phone as here', async ({ page }) => {
     [/^Scorecard/, 'Your first row will come on Saturday'],
     [/^Stations/, 'Nearest airports'],
   ]) {
-    await press(page, /^Back$/);
+    await press(page, 'Back');
     await press(page, tool);
     await expectSameOnPhone(shown(page, sign));
   }

@@ -1,9 +1,8 @@
 import { expect, test } from '@playwright/test';
 import { DENVER, NORTON, SPRINGFIELD } from '../support/places';
-import { addTown, inDevPanel, openApp } from '../support/preview';
+import { addTown, inDevPanel, openApp, press } from '../support/preview';
 
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 test('acceptance 1: with location denied, a fresh install opens Pick a city', async ({ page }) => {
   await openApp(page, { options: { isLocationGranted: false } });

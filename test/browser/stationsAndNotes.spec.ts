@@ -1,13 +1,12 @@
 import { expect, test } from '@playwright/test';
 import { reply } from '../../dev/sources/reply';
 import { SPRINGFIELD } from '../support/places';
-import { inDevPanel, openApp, openTab, SAMPLE_NOW } from '../support/preview';
+import { inDevPanel, openApp, openTab, press, SAMPLE_NOW } from '../support/preview';
 
 const UNAVAILABLE = 'Data unavailable right now';
 
 const open = (page, path, visit = {}) => openApp(page, { path, places: [SPRINGFIELD], ...visit });
 const shown = (page, text) => page.getByText(text).filter({ visible: true });
-const press = (page, name) => page.getByRole('button', { name }).click();
 const openNearest = (page) => page.getByTestId('station-row').first().click();
 const lineOf = (page, code) => page.getByTestId('decoded-line').filter({ hasText: code });
 
@@ -16,7 +15,7 @@ test('acceptance 9: the nearest airport shows its raw METAR, decoded lines and t
 }) => {
   await open(page, '/');
   await openTab(page, 'Nerd');
-  await press(page, 'Stations');
+  await press(page, /^Stations/);
   await expect(page.getByTestId('station-row')).toHaveCount(5);
   await expect(page.getByTestId('station-row').first()).toContainText('3 mi away · 5 min ago');
   await openNearest(page);
@@ -31,10 +30,10 @@ test('acceptance 12: when the discussion answers 500, the notes say so and Chart
 }) => {
   await open(page, '/nerd');
   await inDevPanel(page, () => page.locator('select[name=discussion]').selectOption('500'));
-  await press(page, 'Forecaster notes');
+  await press(page, /^Forecaster notes/);
   await expect(shown(page, UNAVAILABLE)).toBeVisible();
   await press(page, 'Back');
-  await press(page, 'Charts');
+  await press(page, /^Charts/);
   await expect(page.getByTestId('hourly-chart').first()).toBeVisible();
   await expect(shown(page, UNAVAILABLE)).toHaveCount(0);
 });

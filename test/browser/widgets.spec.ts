@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { widgetLink } from '../../core/widgets/links';
 import { DENVER, SPRINGFIELD } from '../support/places';
-import { openApp, openTab } from '../support/preview';
+import { openApp, openTab, press } from '../support/preview';
 
 // Wide enough for the dev panel to stand beside the app.
 test.use({ viewport: { width: 900, height: 900 } });
@@ -13,13 +13,13 @@ test('acceptance 10: a Nerd board of three readings is refused with "Pick 4 read
 }) => {
   const reading = (name) => page.getByRole('checkbox', { name });
   const row = page.getByRole('button', { name: /^Nerd board/ });
-  const save = () => page.getByRole('button', { name: 'Save', exact: true }).click();
+  const save = () => press(page, 'Save');
   await openApp(page, { places: [SPRINGFIELD], path: '/settings' });
   await row.click();
   await reading('Humidity').click();
   await save();
   await expect(page.getByRole('alert')).toHaveText('Pick 4 readings');
-  await page.getByRole('button', { name: 'Back' }).click();
+  await press(page, 'Back');
   await expect(row).toContainText('Dew point, Humidity, Wind, Pressure');
 
   await row.click();
@@ -77,6 +77,6 @@ test('a Nerd board’s link opens its place’s charts, with the tabs to go back
   const path = widgetLink('NerdBoard', DENVER.id).replace('plainair:/', '');
   await openApp(page, { places: [SPRINGFIELD, DENVER], path });
   await expect(page.getByRole('heading', { name: 'Charts' })).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await press(page, 'Back');
   await expect(page.getByRole('heading', { name: 'Denver, CO' })).toBeVisible();
 });

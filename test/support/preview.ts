@@ -60,6 +60,11 @@ export async function inDevPanel(page: Page, change: () => Promise<unknown>): Pr
   await page.locator('.tag').click();
 }
 
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+
+export const press = (page: Page, name: string | RegExp) => button(page, name).click();
+
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
 /** From an open Places screen. */

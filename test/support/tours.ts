@@ -1,7 +1,7 @@
 /** Walks that between them stop at every screen, sheet, menu and dialog of the preview. */
 import { expect, type Locator, type Page } from '@playwright/test';
 import { DENVER, DOVER, SPRINGFIELD, testPlace } from './places';
-import { inDevPanel, openApp, openTab } from './preview';
+import { button, inDevPanel, openApp, openTab, press } from './preview';
 
 export const LONG_NAMED = testPlace(
   'Truth or Consequences, NM',
@@ -13,8 +13,6 @@ export const LONG_NAMED = testPlace(
 /** Called once `sign` shows. A dialog or a menu passes itself as `over`, since it hides the rest. */
 export type Stop = (name: string, sign: Locator, over?: Locator) => Promise<void>;
 
-const button = (page: Page, name) => page.getByRole('button', { name, exact: true }).first();
-const press = (page: Page, name) => button(page, name).click();
 const words = (page: Page, text) =>
   page.locator('#root').getByText(text).filter({ visible: true }).first();
 const first = (page: Page, testId) => page.getByTestId(testId).filter({ visible: true }).first();
