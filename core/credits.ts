@@ -43,7 +43,7 @@ const TERRAIN_TILES: Link = {
   url: 'https://github.com/tilezen/joerd/blob/master/docs/attribution.md',
 };
 
-export const mapCredits = (hasMapbox: boolean): Link[] => [
+export const mapAndPlaceCredits = (hasMapbox: boolean): Link[] => [
   hasMapbox ? MAPBOX : TERRAIN_TILES,
   {
     name: 'US Census Bureau',

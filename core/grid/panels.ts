@@ -106,7 +106,7 @@ function figuresOf({ metric, values }: HourlySeries, kind: Panel['kind'], units:
 }
 
 function earlyEnd({ values }: HourlySeries, zone: string): string[] {
-  const last = values.filter(({ value }) => value !== null).at(-1)!;
+  const last = values.findLast(({ value }) => value !== null)!;
   return last === values.at(-1)
     ? []
     : [`Forecast only until ${hourLabel(last.time + HOUR_MS, zone)}`];

@@ -115,14 +115,11 @@ export function findTowns(index: TownIndex, text: string): Town[] {
   if (zipMatches.length > 0 || !words) return zipMatches;
 
   const readings = readingsOf(words);
-  const complete = byName(
-    index,
-    readings.filter(({ isComplete }) => isComplete),
-  );
-  const begun = () =>
+  const matches = (isComplete: boolean) =>
     byName(
       index,
-      readings.filter(({ isComplete }) => !isComplete),
+      readings.filter((reading) => reading.isComplete === isComplete),
     );
-  return best(complete.size > 0 ? complete : begun());
+  const complete = matches(true);
+  return best(complete.size > 0 ? complete : matches(false));
 }

@@ -12,14 +12,14 @@ export const UV_CATEGORIES = [
 ] as const;
 
 export const uvCategory = (index: number) =>
-  UV_CATEGORIES.filter(({ from }) => from <= Math.round(index)).at(-1)!;
+  UV_CATEGORIES.findLast(({ from }) => from <= Math.round(index))!;
 
 /** Always names the date, since the EPA's may not be today. */
 export function uvWords(hours: UvHour[], today: IsoDate, zone: string) {
   const { time, index } = greatest(hours, (hour) => hour.index)!;
   const date = localDate(time, zone);
   const day = ['today', 'tomorrow'][daysBetween(today, date)] ?? formatDate(date, '[on] MMM D');
-  const last = hours.filter((hour) => hour.index === index).at(-1)!.time;
+  const last = hours.findLast((hour) => hour.index === index)!.time;
   const [from, to] = [time, last].map((each) => formatHour(each, zone));
   const span = last === time ? `at ${from}` : `between ${from} and ${to}`;
   return {

@@ -50,7 +50,7 @@ function forecastLine(weather: WeatherAtHand, from: number): string | null {
   const what = odds === ODDS.likely ? `${precipOf(first)} likely` : `chance of ${precipOf(first)}`;
   if (first.start > from) return `${what} ${nearHour('after', first.start, zone)}`;
   if (from > now) return `dry for now, ${what} soon`;
-  const last = hours.filter(isWet).at(-1)!;
+  const last = hours.findLast(isWet)!;
   const ending = last === hours.at(-1) ? 'for the next 2 hours' : nearHour('until', last.end, zone);
   return `${what} ${ending}`;
 }

@@ -4,7 +4,7 @@ import type { Timeline } from './types';
 
 /** If the clock has been set back, the first entry is the nearest. */
 export const shownAt = <T>(timeline: Timeline<T>, time: number): T | undefined =>
-  (timeline.filter(({ from }) => from <= time).at(-1) ?? timeline[0])?.shown;
+  (timeline.findLast(({ from }) => from <= time) ?? timeline[0])?.shown;
 
 /** One timeline for all places, with an entry at `start` and wherever any of them changes. */
 export function mergeTimelines<T>(timelines: Timeline<T>[], start: number): Timeline<T[]> {

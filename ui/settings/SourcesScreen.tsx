@@ -1,4 +1,4 @@
-import { mapCredits, WEATHER_CREDITS } from '../../core/credits';
+import { mapAndPlaceCredits, WEATHER_CREDITS } from '../../core/credits';
 import { useServices } from '../../state/services';
 import { PushedPage } from '../Page';
 import { RowGroup } from '../rows';
@@ -7,7 +7,10 @@ import { LinkRow } from './LinkRow';
 
 export function SourcesScreen() {
   const { mapboxToken } = useServices();
-  const groups = { Weather: WEATHER_CREDITS, 'Map and places': mapCredits(mapboxToken !== null) };
+  const groups = {
+    Weather: WEATHER_CREDITS,
+    'Map and places': mapAndPlaceCredits(mapboxToken !== null),
+  };
   return (
     <PushedPage title="Data sources">
       {Object.entries(groups).map(([title, links]) => (

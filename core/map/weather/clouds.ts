@@ -62,9 +62,16 @@ function* puffs(model: StateModel, grid: Grid, land: readonly number[]): SlicedW
       }
     }
   }
-  for (const center of scatter(model, PUFF.gap * scale)) yield raise(indexAt(grid, center)!);
+  for (const center of scatter(model, PUFF.gap * scale)) {
+    raise(indexAt(grid, center)!);
+    yield;
+  }
   // Capes and islands that the scatter missed.
-  for (const i of land) if (form[i]! < 1.5 * PUFF.rim) yield raise(i);
+  for (const i of land) {
+    if (form[i]! >= 1.5 * PUFF.rim) continue;
+    raise(i);
+    yield;
+  }
   return yield* soften(grid, form);
 }
 

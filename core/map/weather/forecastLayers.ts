@@ -43,14 +43,18 @@ export const drawnLayerResource = (
       return { forecast, span, partsAt: (hour, style) => [temperaturePart(source, hour, style)] };
     }
     const gaps = await uncoveredLand(model, layer, forecast);
-    const partAt =
-      layer === 'cloud'
-        ? cloudPart.bind(null, await build(drawClouds(model, forecast), signal))
-        : windPart.bind(null, await build(drawWind(model, forecast), signal));
-    return {
+    const withGaps = (
+      partAt: (hour: number | null, style: LayerStyle) => ScenePart,
+    ): DrawnLayer => ({
       forecast,
       partsAt: (hour, style) => [grayedOut(gaps, style.look), partAt(hour, style)],
-    };
+    });
+    if (layer === 'cloud') {
+      const clouds = await build(drawClouds(model, forecast), signal);
+      return withGaps((hour, style) => cloudPart(clouds, hour, style));
+    }
+    const wind = await build(drawWind(model, forecast), signal);
+    return withGaps((hour, style) => windPart(wind, hour, style));
   },
 });
 

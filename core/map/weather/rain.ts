@@ -125,5 +125,5 @@ export const rainPart = (
 /** Null where no rain shows. */
 export function rainBandAt({ area, echoes }: Pick<DrawnRain, 'area' | 'echoes'>, point: LatLon) {
   const echo = echoAt(area, echoes, point);
-  return RAIN_BANDS.filter(({ dbz }) => echo >= toEcho(dbz)).at(-1) ?? null;
+  return RAIN_BANDS.findLast(({ dbz }) => echo >= toEcho(dbz)) ?? null;
 }

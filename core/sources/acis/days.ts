@@ -24,7 +24,7 @@ const address = (id: string) => (/^\d+$/.test(id) ? { uid: Number(id) } : { sid:
 /** The hour at which the station last closed its day. ACIS writes -1, 77 or 99 for unknown. */
 function closingHour(rows: Row[]): number | null {
   const hours = rows.map(([, high]) => (Array.isArray(high) ? Number(high[1]) : NaN));
-  return hours.filter((hour) => hour >= 1 && hour <= 24).at(-1) ?? null;
+  return hours.findLast((hour) => hour >= 1 && hour <= 24) ?? null;
 }
 
 export const fetchRecentDays = (context: RequestContext, stationId: string, today: IsoDate) =>
