@@ -8,7 +8,7 @@ import { sampleFetch } from '../../../dev/sources/sampleFetch';
 import { SPRINGFIELD } from '../../support/places';
 import { recordedNws } from '../../support/sampleNws';
 import { hasSamples, sampleText } from '../../support/samples';
-import { answering, recording, reply, testServices } from '../../support/services';
+import { answering, recording, testServices } from '../../support/services';
 
 const blocksIn = (...lines) =>
   layOutDiscussion(lines.join('\n')).sections.flatMap(({ blocks }) => blocks);

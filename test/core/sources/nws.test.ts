@@ -7,7 +7,7 @@ import { lookUpPoint } from '../../../core/sources/nws/points';
 import { NORTON } from '../../support/places';
 import { nwsSample } from '../../support/sampleNws';
 import { hasSamples, samplesIn } from '../../support/samples';
-import { answering, reply } from '../../support/services';
+import { answering } from '../../support/services';
 
 const recorded = (path) => answering(nwsSample(`nws/${path}`));
 const forecastIn = (path) => fetchForecast(recorded(path), '', 'here');
