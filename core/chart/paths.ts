@@ -54,8 +54,9 @@ export const bandPath = (spans: ChartSpan[], plot: Plot, isSmooth = false) =>
     .digits(DIGITS)(spans) ?? '';
 
 function box(left: number, top: number, width: number, height: number, radius: number): string {
-  if (radius < 1)
+  if (radius < 1) {
     return `M${short(left)},${short(top)}h${short(width)}v${short(height)}h${short(-width)}z`;
+  }
   const [r, across, down] = [radius, width - 2 * radius, height - 2 * radius].map(short);
   const turn = `a${r},${r} 0 0 1`;
   return (

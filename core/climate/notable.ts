@@ -77,7 +77,8 @@ export function* runningStreaks(history: History): SlicedWork<Streak[]> {
   }
   const side = Math.sign(departure(lastDay));
   const days = daysInARow((day) => side * departure(day) > 0);
-  if (days >= NOTABLE_DEPARTURE_RUN)
+  if (days >= NOTABLE_DEPARTURE_RUN) {
     streaks.push({ kind: side > 0 ? 'warm' : 'cold', days, longest: null });
+  }
   return streaks;
 }

@@ -46,9 +46,9 @@ function proseBlocks(lines: string[]): Block[] {
     const subheading = isMidSentence ? null : SUBHEADING.exec(line);
     const item = isMidSentence ? null : ITEM.exec(line);
     if (subheading) blocks.push({ kind: 'subheading', text: subheading[1] ?? subheading[2]! });
-    else if (item)
+    else if (item) {
       blocks.push({ kind: 'item', marker: item[1]!.replace(/[-*]/, '•'), text: item[2]! });
-    else if (open) open.text += (isWrapped ? gapBetween(above, line) : '\n') + line;
+    } else if (open) open.text += (isWrapped ? gapBetween(above, line) : '\n') + line;
     else blocks.push({ kind: 'paragraph', text: line });
   });
   return blocks;

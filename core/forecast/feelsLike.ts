@@ -2,8 +2,9 @@
 
 /** The regression runs too high in very dry air, and too low in very humid air. */
 function heatAdjustment(t: number, humidity: number): number {
-  if (humidity < 13 && t <= 112)
+  if (humidity < 13 && t <= 112) {
     return ((humidity - 13) / 4) * Math.sqrt(1 - Math.abs(t - 95) / 17);
+  }
   return humidity > 85 && t <= 87 ? ((humidity - 85) / 10) * ((87 - t) / 5) : 0;
 }
 

@@ -47,8 +47,9 @@ function changeWords(days: ForecastDay[], today: IsoDate): string | null {
   const change = greatest(changes, ({ by }) => Math.abs(by));
   if (!change) return null;
   const size = Math.abs(change.by);
-  if (size < NOTABLE_CHANGE)
+  if (size < NOTABLE_CHANGE) {
     return `warmest ${onDay(greatest(highs, ({ high }) => high)!.day, today)}`;
+  }
 
   const falling = change.high > COLD_HIGH ? 'cooler' : 'colder';
   const trend = `${size >= LARGE_CHANGE ? 'much ' : ''}${change.by > 0 ? 'warmer' : falling}`;

@@ -117,8 +117,9 @@ function sortedLandHeights(heights: Float32Array, cover: Float32Array): Float32A
     if (feet > highest) highest = feet;
   }
   const sample = [lowest, highest];
-  for (let i = 0, gap = Math.ceil(count / LEVEL_SAMPLES); i < count; i += gap)
+  for (let i = 0, gap = Math.ceil(count / LEVEL_SAMPLES); i < count; i += gap) {
     sample.push(land[i]!);
+  }
   return new Float32Array(sample).sort();
 }
 

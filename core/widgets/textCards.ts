@@ -50,8 +50,9 @@ function weatherAt({ stored, now }: TextSources, from: number): WeatherAtHand {
 /** An hour is stamped if the data will be stale by its end. The last stays for days, so it is dated. */
 function stampsAt({ stored: { asOf, zone }, now }: TextSources, from: number) {
   const hourEnd = startOfHour(from) + HOUR_MS;
-  if (isFresh({ fetchedAt: asOf, ttlMin: STALE_AFTER_MIN }, hourEnd))
+  if (isFresh({ fetchedAt: asOf, ttlMin: STALE_AFTER_MIN }, hourEnd)) {
     return { stamp: '', since: '' };
+  }
   const isLast = hourEnd === startOfHour(now) + HOURS_STORED * HOUR_MS;
   const seenAt = isLast ? from + 2 * DAY_MS : from;
   const isToday = localDate(asOf, zone) === localDate(seenAt, zone);

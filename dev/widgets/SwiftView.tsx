@@ -109,8 +109,9 @@ function FittedText({ node, style }: LeafProps) {
   function shrinkToFit(text: HTMLElement | null) {
     for (let points = size; text && points >= least - 0.01; points -= 0.5) {
       text.style.fontSize = `${points}px`;
-      if (text.scrollWidth <= text.clientWidth && text.scrollHeight <= text.clientHeight + 1)
+      if (text.scrollWidth <= text.clientWidth && text.scrollHeight <= text.clientHeight + 1) {
         return;
+      }
     }
   }
 

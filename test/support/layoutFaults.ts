@@ -36,8 +36,9 @@ export function layoutFaults(root: Element): string[] {
 
   /** The element and its ancestors, up to the one that scrolls along this axis. */
   function holdersOf(element, overflow) {
-    if (!root.contains(element) || /auto|scroll/.test(getComputedStyle(element)[overflow]))
+    if (!root.contains(element) || /auto|scroll/.test(getComputedStyle(element)[overflow])) {
       return [];
+    }
     return [element, ...holdersOf(element.parentElement, overflow)];
   }
 
@@ -75,8 +76,9 @@ export function layoutFaults(root: Element): string[] {
         const lines = linesOf(text, index, index + word.length);
         if (lines.length > 1) faults.add(`"${word}" is split across lines`);
         for (const box of lines) {
-          if (sides.some(leaves(box, 'left', 'right')) || ends.some(leaves(box, 'top', 'bottom')))
+          if (sides.some(leaves(box, 'left', 'right')) || ends.some(leaves(box, 'top', 'bottom'))) {
             faults.add(`${nameOf(element)} is cut off`);
+          }
           marks.push({ element, box, layer });
         }
       }
@@ -84,15 +86,18 @@ export function layoutFaults(root: Element): string[] {
   }
 
   marks.forEach((a, index) => {
-    for (const b of marks.slice(index + 1))
-      if (a.layer === b.layer && a.element !== b.element && overlap(a.box, b.box))
+    for (const b of marks.slice(index + 1)) {
+      if (a.layer === b.layer && a.element !== b.element && overlap(a.box, b.box)) {
         faults.add(`${nameOf(a.element)} overlaps ${nameOf(b.element)}`);
+      }
+    }
   });
 
   for (const control of all(['input', ...ROLES.map((role) => `[role=${role}]`)].join())) {
     const { width, height } = control.getBoundingClientRect();
-    if (control.ariaDisabled !== 'true' && Math.round(Math.min(width, height)) < TOUCH_SIZE)
+    if (control.ariaDisabled !== 'true' && Math.round(Math.min(width, height)) < TOUCH_SIZE) {
       faults.add(`${nameOf(control)} is only ${Math.round(width)} by ${Math.round(height)}`);
+    }
   }
   return [...faults];
 }

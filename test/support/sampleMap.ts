@@ -37,7 +37,8 @@ const MAP_ROOM = { x: 0, y: 130, width: 390, height: 450 };
 export async function shareOfMap(page: Page, passes: ColorTest): Promise<number> {
   const { data } = PNG.sync.read(await page.screenshot({ clip: MAP_ROOM }));
   let count = 0;
-  for (let i = 0; i < data.length; i += 4)
+  for (let i = 0; i < data.length; i += 4) {
     if (passes(data[i]!, data[i + 1]!, data[i + 2]!)) count++;
+  }
   return count / (data.length / 4);
 }

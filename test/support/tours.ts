@@ -130,8 +130,9 @@ async function map(page: Page, stop: Stop) {
   await press(page, 'Close');
   await inDevPanel(page, () => page.getByLabel('Airplane mode').check());
   await press(page, 'Layers');
-  for (const name of ['Temperature', 'Clouds', 'Wind'])
+  for (const name of ['Temperature', 'Clouds', 'Wind']) {
     await page.getByRole('switch', { name }).click();
+  }
   const menu = page.getByRole('group', { name: 'Layers' });
   await stop('Layers', page.getByRole('switch').first(), menu);
   await press(page, 'Close layers');

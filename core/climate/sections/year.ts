@@ -99,8 +99,9 @@ function pastNormal(
   { value: other }: DayExtreme,
   sign: number,
 ): Degrees | null {
-  if (value === null || other === null || normal === null || sign * (value - normal) <= 0)
+  if (value === null || other === null || normal === null || sign * (value - normal) <= 0) {
     return null;
+  }
   return { from: sign * (other - normal) > 0 ? other : normal, to: value };
 }
 

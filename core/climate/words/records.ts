@@ -26,8 +26,9 @@ const LEAST_MEASURED = { precip: 0.01, snow: 0.1 };
 
 export function recordsHeadline({ days }: RecordBook, units: Units): Headline {
   const [high, low] = [entryIn(days, 'high', 'top'), entryIn(days, 'low', 'bottom')];
-  if (!high || !low)
+  if (!high || !low) {
     return { sentence: 'No temperatures are on record here', detail: '', tone: 'plain' };
+  }
   const came = ({ when }: RecordEntry) =>
     `${when.length > 1 ? 'last came' : 'came'} in ${dayText(when[0]!, 'MMMM YYYY')}`;
   return {
@@ -39,8 +40,9 @@ export function recordsHeadline({ days }: RecordBook, units: Units): Headline {
 
 /** "Highest low", or "Wettest month" when the `period` is "month". */
 export function entryLabel({ measure, end, value }: RecordEntry, period: string): string {
-  if (measure === 'high' || measure === 'low')
+  if (measure === 'high' || measure === 'low') {
     return `${end === 'top' ? 'Highest' : 'Lowest'} ${measure}`;
+  }
   return `${capitalize(superlative(measure, end, value))} ${period}`;
 }
 

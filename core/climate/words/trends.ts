@@ -21,8 +21,9 @@ export function trendHeadline({ trend }: YearlySeries, units: Units): Headline {
     'It includes any effect of station moves and city growth',
   );
   const since = `since ${ends[0].when}`;
-  if (!isClear)
+  if (!isClear) {
     return { sentence: `Temperatures here show no clear trend ${since}`, detail, tone: 'plain' };
+  }
   const [verb, tone] =
     perDecade > 0 ? (['warmed', 'warm'] as const) : (['cooled', 'cold'] as const);
   return {

@@ -1,3 +1,4 @@
+/** The weather service's two worded forecasts: by half day and by hour. */
 import { greatest, mean, range } from 'd3-array';
 import { compassPoint, type LatLon } from '../../../core/geo';
 import { toCelsius } from '../../../core/quantities';

@@ -1,3 +1,4 @@
+/** The stations near a grid cell, and what each last measured. */
 import { milesBetween } from '../../../core/geo';
 import { HPA_PER_INHG, KM_PER_MILE, toCelsius } from '../../../core/quantities';
 import { airportsById, airportsNear, latestReportTime } from '../../world/airports';

@@ -196,10 +196,11 @@ describe.skipIf(!hasSamples)('recorded grids', () => {
           );
           const value = grid.hours[metric][hour] ?? null;
           if (sent?.value == null) expect(value).toBeNull();
-          else
+          else {
             expect(Math.abs((value ?? NaN) - convert(sent.value, sent.length))).toBeLessThan(
               convert === inches ? 0.0003 : 0.0051,
             );
+          }
         }
       }
     },

@@ -46,8 +46,9 @@ test('text is written first, then radar, then a picture of the Map tab’s scene
   const { publish } = surface;
   const firstWrites = new Map();
   surface.publish = (feed) => {
-    if (feed.timeline[0].shown[0] && !firstWrites.has(feed.kind))
+    if (feed.timeline[0].shown[0] && !firstWrites.has(feed.kind)) {
       firstWrites.set(feed.kind, run.sources());
+    }
     return publish(feed);
   };
   await run.refill();

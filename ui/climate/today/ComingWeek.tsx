@@ -33,8 +33,9 @@ export function ComingWeek({ figures }: { figures: TodayFigures }) {
     { label: normalName, color: colors.band, shape: 'block' },
     { label: 'Records', color: colors.paleBand, shape: 'block' },
   ];
-  if (inReach.length > 0)
+  if (inReach.length > 0) {
     legend.push({ label: 'Record in reach', color: colors.highlight, shape: 'dot' });
+  }
   const { sentence, detail } = weekText(voice, figures);
 
   return (

@@ -25,8 +25,9 @@ export function DayCounts({ kind, series }: { kind: CountedKind; series: YearlyS
   const sentence = countsText(kind, series, units);
 
   const legend: LegendItem[] = [{ label: 'Days in the year', color, shape: 'block' }];
-  if (years.some(({ value, isComplete }) => value && !isComplete))
+  if (years.some(({ value, isComplete }) => value && !isComplete)) {
     legend.push({ label: 'Incomplete', color: colors.disabled, shape: 'block' });
+  }
   if (trend?.isClear) legend.push({ label: 'Trend', color: colors.heading });
 
   return (
