@@ -2,6 +2,10 @@
 
 export const capitalize = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
+/** A line may not end between a number and its unit, as in "3 pm" or "12 mph". */
+export const keepUnitsWithFigures = (text: string) =>
+  text.replace(/(\d) (?=(?:[ap]m|min|mph|[ckm]?m|mi|ft|in|inHg|hPa)\b)/g, '$1\u00A0');
+
 /** "Monday, Tuesday and Friday" */
 export function listWords(items: string[]): string {
   if (items.length <= 2) return items.join(' and ');

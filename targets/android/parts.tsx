@@ -11,8 +11,8 @@ import {
 import { SKY_CANVAS, type SkyShape } from '../../core/forecast/skyShapes';
 import type { Look } from '../../core/quantities';
 import type { Card, WidgetKind } from '../../core/widgets/types';
+import { keepUnitsWithFigures } from '../../core/wording';
 import type { Inks } from '../inks';
-import { keepTimesWhole } from '../wrapping';
 import { fittingSize, linesIn, NAME_SIZE, NOTE_SIZE } from './textFit';
 
 export interface FaceProps<Kind extends WidgetKind> {
@@ -52,7 +52,13 @@ export function Paragraph(props: WordsProps & { size: number; width: number; hei
   const size = fittingSize(props.text, props.size, props.width, props.height);
   const lines = linesIn(props.height, size);
   return (
-    <Words weight="500" {...props} text={keepTimesWhole(props.text)} size={size} lines={lines} />
+    <Words
+      weight="500"
+      {...props}
+      text={keepUnitsWithFigures(props.text)}
+      size={size}
+      lines={lines}
+    />
   );
 }
 

@@ -13,23 +13,23 @@ import {
   type WidgetFeed,
   type WidgetKind,
 } from '../../core/widgets/types';
+import { keepUnitsWithFigures } from '../../core/wording';
 import { SKY_GRADIENTS } from '../../theme/looks';
 import { INKS, type Inks } from '../inks';
-import { keepTimesWhole } from '../wrapping';
 import { symbolOf } from './symbols';
 
 const FACES = {
   Now: ({ temp, condition, sentence, range, since, sky, isNight, tone }: Card<'Now'>) => ({
     temp,
     condition,
-    sentence: keepTimesWhole(sentence),
+    sentence: keepUnitsWithFigures(sentence),
     range,
     since,
     symbol: symbolOf(sky, isNight),
     gradient: SKY_GRADIENTS[tone],
   }),
   RainSoon: ({ line, bars, axis }: Card<'RainSoon'>) => ({
-    line: keepTimesWhole(line),
+    line: keepUnitsWithFigures(line),
     bars,
     axis,
   }),

@@ -8,6 +8,7 @@ import type { ForecastPeriod } from '../../core/forecast/types';
 import type { Place } from '../../core/places/place';
 import { QUANTITIES } from '../../core/quantities';
 import { formatDate } from '../../core/time';
+import { keepUnitsWithFigures } from '../../core/wording';
 import { useUnits } from '../../state/userData';
 import { useWeather } from '../../state/weather';
 import { SPACE, useTheme } from '../../theme';
@@ -38,7 +39,7 @@ export function DayScreen({ place }: { place: Place }) {
       {day.periods.map((period) => (
         <Card key={period.start} title={periodName(period, day.date, place.timeZone)}>
           <PeriodSummary period={period} />
-          <Text>{period.detailText}</Text>
+          <Text>{keepUnitsWithFigures(period.detailText)}</Text>
         </Card>
       ))}
       <Loaded view={hourly} loadingLabel="Getting the hours">

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { inSentenceCase } from '../../core/forecast/labels';
 import type { Outlook } from '../../core/forecast/outlook';
 import { formatNumber, formatValue, QUANTITIES, unitOf } from '../../core/quantities';
+import { keepUnitsWithFigures } from '../../core/wording';
 import { useUnits } from '../../state/userData';
 import { ON_SKY, SPACE } from '../../theme';
 import { Figure } from '../Figure';
@@ -19,7 +20,7 @@ export function Headline({ outlook, isBare }: { outlook: Outlook; isBare: boolea
     <SkyPanel sky={sky} isNight={isNight} style={isBare && styles.bare}>
       {sentence !== null && (
         <Text testID="sentence" variant={isBare ? 'poster' : 'sentence'} color={ON_SKY.text}>
-          {sentence}
+          {keepUnitsWithFigures(sentence)}
         </Text>
       )}
       <View>
@@ -29,7 +30,12 @@ export function Headline({ outlook, isBare }: { outlook: Outlook; isBare: boolea
               {formatNumber('temp', current.temp, units)}
             </Text>
             {current.temp !== null && (
-              <Text variant="heading" color={ON_SKY.muted} style={styles.degrees}>
+              <Text
+                variant="heading"
+                color={ON_SKY.muted}
+                maxFontSizeMultiplier={1}
+                style={styles.degrees}
+              >
                 {unitOf('temp', units)}
               </Text>
             )}

@@ -2,6 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { CodedReport, DecodedLine, DecodedPart, Reader } from '../../core/aviation/types';
 import { formatAge } from '../../core/time';
+import { keepUnitsWithFigures } from '../../core/wording';
 import { useNow } from '../../state/clock';
 import { useUnits } from '../../state/userData';
 import { RADIUS, SPACE, useTheme } from '../../theme';
@@ -54,8 +55,6 @@ export function ReportCard({ title, verb, report, decode, zone }: ReportCardProp
     </Card>
   );
 }
-
-const keepUnitsWithFigures = (text: string) => text.replace(/(\d) /g, '$1\u00A0');
 
 function Line({ code, meaning }: DecodedLine) {
   const isKnown = meaning !== null;
