@@ -8,6 +8,7 @@ import { PNG } from 'pngjs';
 import { sourceOf } from '../../dev/sources/catalog';
 import { sampleFetch } from '../../dev/sources/sampleFetch';
 import { layoutFaults } from '../support/layoutFaults';
+import { phoneFaults } from '../support/phoneFaults';
 import { DENVER, SPRINGFIELD } from '../support/places';
 import { openApp, press, SAMPLE_NOW } from '../support/preview';
 import { reply } from '../support/services';
@@ -18,10 +19,12 @@ test.use({ viewport: { width: 320, height: 568 }, contextOptions: { reducedMotio
 test.beforeEach(({ page }) => allowTextScale(page));
 
 async function expectSoundLayout(root, name) {
-  for (const scale of [2, 1]) {
-    await setTextScale(root.page(), scale);
-    await expect.poll(() => root.evaluate(layoutFaults), `${name}, text at ${scale}×`).toEqual([]);
-  }
+  const page = root.page();
+  await setTextScale(page, 2);
+  await expect.poll(() => root.evaluate(layoutFaults), `${name} at 200%`).toEqual([]);
+  await expect.poll(() => phoneFaults(page), `${name} at 200%, by Yoga`).toEqual([]);
+  await setTextScale(page, 1);
+  await expect.poll(() => root.evaluate(layoutFaults), name).toEqual([]);
 }
 
 async function expectNothingSerious(page, name) {

@@ -1,15 +1,8 @@
 /** A browser lays the preview out by CSS, and a phone by Yoga. These flows hold the two together. */
 import { expect, test } from '@playwright/test';
-import { buildSync } from 'esbuild';
+import { phoneFaults } from '../support/phoneFaults';
 import { DENVER, SPRINGFIELD } from '../support/places';
 import { openApp, openTab, press } from '../support/preview';
-
-const [yoga] = buildSync({
-  entryPoints: ['test/support/yogaLayout.js'],
-  bundle: true,
-  format: 'esm',
-  write: false,
-}).outputFiles;
 
 test.use({ viewport: { width: 375, height: 667 } });
 
@@ -17,8 +10,6 @@ async function open(page, path) {
   const settings = { detailLevel: 'nerd', mapLayers: ['temp'] };
   const options = { isLocationGranted: false };
   await openApp(page, { path, places: [SPRINGFIELD, DENVER], settings, options });
-  await page.addScriptTag({ content: yoga.text, type: 'module' });
-  await page.waitForFunction('window.yogaFaults');
 }
 
 const shown = (page, text) =>
@@ -27,7 +18,7 @@ const shown = (page, text) =>
 /** Once the sign shows that the screen has loaded. */
 async function expectSameOnPhone(sign) {
   await expect(sign).toBeVisible();
-  await expect.poll(() => sign.page().evaluate('yogaFaults()')).toEqual([]);
+  await expect.poll(() => phoneFaults(sign.page())).toEqual([]);
 }
 
 test('Home, a day, Places and Settings are laid out on a phone as here', async ({ page }) => {

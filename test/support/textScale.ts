@@ -5,7 +5,7 @@ import type { Page } from '@playwright/test';
 function enlargeText() {
   const sheet = new CSSStyleSheet();
   // Unless told to, text and pictures shrink to fit only in a browser.
-  sheet.replaceSync(`#root [data-scaled] {
+  sheet.replaceSync(`[data-scaled] {
       --scale: min(var(--font-scale, 1), var(--limit));
       font-size: calc(var(--size) * var(--scale)) !important;
       line-height: calc(var(--line) * var(--scale)) !important;

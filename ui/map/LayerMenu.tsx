@@ -7,8 +7,10 @@ import { RADIUS, SHADOW, SPACE, useTheme } from '../../theme';
 import { RoundButton } from '../buttons';
 import { useClearance } from '../clearance';
 import { PickRow } from '../PickRow';
+import { useTextScale } from '../textScale';
 import { useBackToClose } from './useBackToClose';
 
+/** At ordinary text size. */
 const CARD_WIDTH = 272;
 
 const HINTS: Record<MapLayer, string> = {
@@ -41,6 +43,7 @@ function Toggles({ onClose }: { onClose(): void }) {
   const { belowPlacePill, aboveTabDock } = useClearance();
   const { mapLayers } = useSettings();
   const changeSettings = useChangeSettings();
+  const width = CARD_WIDTH * Math.max(useTextScale(), 1);
   useBackToClose(onClose);
 
   const toggle = (layer: MapLayer) =>
@@ -54,7 +57,7 @@ function Toggles({ onClose }: { onClose(): void }) {
       <View
         role="group"
         aria-label="Layers"
-        style={[styles.card, { backgroundColor: colors.floating }]}
+        style={[styles.card, { width, backgroundColor: colors.floating }]}
       >
         <ScrollView alwaysBounceVertical={false} style={styles.clip}>
           {MAP_LAYERS.map((layer) => (
@@ -78,7 +81,6 @@ const styles = StyleSheet.create({
   button: { position: 'absolute', right: SPACE.lg, zIndex: 1 },
   sheet: { position: 'absolute', inset: 0, alignItems: 'flex-end', paddingHorizontal: SPACE.lg },
   card: {
-    minWidth: CARD_WIDTH,
     maxWidth: '100%',
     flexShrink: 1,
     borderRadius: RADIUS.card,

@@ -5,6 +5,7 @@ import type { MapWeather } from '../../state/map/mapWeather';
 import { RADIUS, SPACE, TOUCH_SIZE, useTheme } from '../../theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+import { useIsTextLarge } from '../textScale';
 import { Touchable } from '../Touchable';
 import { TimeTrack } from './TimeTrack';
 
@@ -15,6 +16,7 @@ export function TimeBar({ weather, zone }: { weather: MapWeather; zone: string }
   const canPlay = steps.some((step) => step.available);
   const isDrawn = weather.legends.some(({ status }) => status === 'ready');
   const words = isDrawn ? [shown.offset, shown.basis] : [shown.offset];
+  const gap = useIsTextLarge() ? '\n' : '  ';
   return (
     <View style={styles.bar}>
       <Touchable
@@ -34,7 +36,7 @@ export function TimeBar({ weather, zone }: { weather: MapWeather; zone: string }
       <View style={styles.time}>
         <Text testID="time-label" variant="strong">
           {clock}
-          <Text variant="caption">{`  ${words.join(' · ')}`}</Text>
+          <Text variant="caption">{gap + words.join(' · ')}</Text>
         </Text>
         <TimeTrack weather={weather} spoken={[clock, ...words].join(', ')} />
       </View>

@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   head: { paddingTop: 0 },
-  figures: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
+  // Were it allowed to shrink, a phone would squeeze it beside the date and never wrap it.
+  figures: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
   cell: { flex: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });
