@@ -14,11 +14,8 @@ import { Figure } from '../Figure';
 import { Icon } from '../Icon';
 import { SkyPicture } from '../SkyPicture';
 import { Text } from '../Text';
-import { useTextScale } from '../textScale';
+import { useIsTextLarge } from '../textScale';
 import { Chance } from './Chance';
-
-/** At ordinary text size. */
-const CELL_WIDTH = 72;
 
 export interface HourCellsProps {
   title: string;
@@ -49,7 +46,7 @@ export function HourCells({ title, hours, clock }: HourCellsProps) {
 function HourCell({ hour, clock }: { hour: ForecastHour; clock: Clock }) {
   const { look, colors } = useTheme();
   const units = useUnits();
-  const minWidth = CELL_WIDTH * useTextScale();
+  const paddingHorizontal = useIsTextLarge() ? SPACE.md : SPACE.xs;
   const { temp, windFrom } = hour;
   const isNow = hour.start <= clock.now;
   return (
@@ -58,7 +55,7 @@ function HourCell({ hour, clock }: { hour: ForecastHour; clock: Clock }) {
       accessible
       role="img"
       aria-label={spokenHour(hour, clock, units)}
-      style={[styles.cell, { minWidth }, isNow && { backgroundColor: colors.accentWash }]}
+      style={[styles.cell, { paddingHorizontal }, isNow && { backgroundColor: colors.accentWash }]}
     >
       <Text variant="label" tone={isNow ? 'accent' : 'muted'}>
         {hourName(hour, clock)}
@@ -86,8 +83,8 @@ function HourCell({ hour, clock }: { hour: ForecastHour; clock: Clock }) {
 const styles = StyleSheet.create({
   strip: { paddingHorizontal: SPACE.md },
   cell: {
+    minWidth: 72,
     marginBottom: SPACE.md,
-    paddingHorizontal: SPACE.xs,
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.cell,
     alignItems: 'center',

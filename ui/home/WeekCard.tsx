@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ForecastDay } from '../../core/forecast/days';
 import { dayName, spokenDay } from '../../core/forecast/labels';
 import { weekLine } from '../../core/forecast/weekLine';
-import { QUANTITIES } from '../../core/quantities';
+import { formatNumber, QUANTITIES } from '../../core/quantities';
 import { temperatureFill } from '../../core/temperatureRamp';
 import { formatDate, type IsoDate } from '../../core/time';
 import { useUnits } from '../../state/userData';
@@ -21,9 +21,9 @@ import { Touchable } from '../Touchable';
 import { Chance } from './Chance';
 
 const BAR_HEIGHT = 8;
-const TRACK = { minWidth: SPACE.xxl, marginLeft: SPACE.sm };
+const TRACK = { minWidth: SPACE.xl, marginLeft: SPACE.sm };
 /** At ordinary text size. They grow with it, so that the bars stay lined up. */
-const COLUMN_WIDTHS = { name: 52, chance: 44, temp: 38 };
+const COLUMN_WIDTHS = { name: 52, chance: 44, temp: 38, longTemp: 45 };
 
 type Scale = [coldest: number, warmest: number];
 
@@ -52,15 +52,18 @@ function DayRow({ day, today, scale }: { day: ForecastDay; today: IsoDate; scale
   const column = (name: keyof typeof COLUMN_WIDTHS) => ({
     minWidth: COLUMN_WIDTHS[name] * textScale,
   });
+  // Such as 103° and -24°.
+  const hasLongTemp = scale.some((temp) => formatNumber('temp', temp, units).length > 2);
+  const tempColumn = column(hasLongTemp ? 'longTemp' : 'temp');
   // With no basis, a phone takes a row that has a growing child to be full width, and wraps it.
-  const rangeBasis = 2 * column('temp').minWidth + TRACK.minWidth + TRACK.marginLeft;
+  const rangeBasis = 2 * tempColumn.minWidth + TRACK.minWidth + TRACK.marginLeft;
   const extreme = (id: 'low' | 'high') => (
     <Figure
       variant="strong"
       quantity={id}
       value={day[id]}
       color={QUANTITIES[id].color[look]}
-      style={[styles.extreme, column('temp')]}
+      style={[styles.extreme, tempColumn]}
     />
   );
   return (

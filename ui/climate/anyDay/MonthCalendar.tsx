@@ -21,7 +21,7 @@ const WEEKDAYS = ['S', 'M', 'T', 'W', 'T', 'F', 'S'];
 const DEEPEST_TINT_DEGREES = 15;
 /** Seven columns cannot grow with the text. */
 const MAX_SCALE = 1.2;
-const GRID_INSET = 2;
+const NARROWEST_WEEK = WEEKDAYS.length * TOUCH_SIZE;
 
 export interface MonthCalendarProps {
   figures: DayFigures;
@@ -165,12 +165,12 @@ const styles = StyleSheet.create({
   frame: {
     alignSelf: 'center',
     width: '100%',
-    minWidth: WEEKDAYS.length * TOUCH_SIZE + 2 * GRID_INSET,
+    minWidth: NARROWEST_WEEK + SPACE.xs,
   },
   header: { flexDirection: 'row', alignItems: 'center', margin: -SPACE.sm },
   arrow: { width: TOUCH_SIZE, height: TOUCH_SIZE },
-  grid: { marginHorizontal: GRID_INSET - SPACE.lg },
-  week: { flexDirection: 'row' },
+  grid: { alignItems: 'center', marginHorizontal: -SPACE.sm },
+  week: { flexDirection: 'row', width: '100%', minWidth: NARROWEST_WEEK },
   column: { flex: 1 },
   cell: { paddingVertical: 3, borderRadius: RADIUS.field, borderWidth: 1.5 },
   date: { flexDirection: 'row', alignItems: 'center', gap: 1, paddingHorizontal: 3 },
