@@ -4,7 +4,7 @@ import { cross, range } from 'd3-array';
 import { describe, expect, test } from 'vitest';
 import { QUANTITIES } from '../../core/quantities';
 import { temperatureInk } from '../../core/temperatureRamp';
-import { LOOKS, ON_SKY, SKY_GRADIENTS } from '../../theme/looks';
+import { DEPARTURE_GRADIENTS, LOOKS, ON_SKY, SKY_GRADIENTS } from '../../theme/looks';
 
 extend([a11y]);
 
@@ -34,4 +34,8 @@ describe.each(Object.entries(LOOKS))('in the %s look, 4.5:1 holds for', (look, c
 
 test('the sentence holds 4.5:1 on every sky', () => {
   expect(tooFaint([ON_SKY.text, ON_SKY.muted], Object.values(SKY_GRADIENTS).flat())).toEqual([]);
+});
+
+test('a climate sentence holds 4.5:1 on the color of any news', () => {
+  expect(tooFaint([ON_SKY.text], Object.values(DEPARTURE_GRADIENTS).flat())).toEqual([]);
 });
