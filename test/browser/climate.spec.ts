@@ -165,6 +165,7 @@ test('recent days show first; then the record and the chosen station last, offli
   await expect(page.getByTestId('record-high')).toContainText('76°');
 
   await page.getByTestId('station').click();
+  await expectText(page, /^Stations nearby$/);
   await page.getByRole('radio', { name: /^Farther/ }).click();
   await expect(sentenceOf(page)).toContainText('May 6 in 47 years');
 

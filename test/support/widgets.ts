@@ -13,7 +13,7 @@ import { situation } from './forecasts';
 import { SPRINGFIELD, storeOf } from './places';
 import { memoryWidgets, testServices } from './services';
 
-export const LONG_NAME = 'Grandma and Grandpa’s cabin on Lake Chaubunagungamaug, Mass.';
+const LONG_NAME = 'Grandma and Grandpa’s cabin on Lake Chaubunagungamaug, Mass.';
 
 /** 10:15 am on May 7. */
 const MILD = { at: 10.25, temps: [74, 55], station: { temp: 68, pressure: 29.92 } };

@@ -53,7 +53,7 @@ export function StationLine({ station, stations, history, today }: StationLinePr
         />
       ) : null}
       {isPicking && (
-        <PickerDialog title="ClimateStations nearby" onClose={() => setIsPicking(false)}>
+        <PickerDialog title="Stations nearby" onClose={() => setIsPicking(false)}>
           <View role="radiogroup">
             {stationsToOffer(nearby, station).map((other) => (
               <ListRow

@@ -85,7 +85,7 @@ export async function fetchNeighbors(context: RequestContext, box: Bounds, today
     if (!id || !ll || !dates) return [];
     const threadIds = [...new Set(sids.flatMap(threadIdOf))];
     const site = { lat: ll[1], lon: ll[0], elevation: elev ?? null };
-    const shownName = name ? readableName(name) : `ClimateStation ${id}`;
+    const shownName = name ? readableName(name) : `Station ${id}`;
     return [{ id, name: shownName, isThread: false, threadIds, ...site, ...dates }];
   });
 }

@@ -151,6 +151,11 @@ describe('choosing a station', () => {
     expect(bestStation(await nearby())).toMatchObject({ name: 'City Area', silentDays: 1 });
   });
 
+  test('a station without a name goes by its number', async () => {
+    const { nearby } = setUp([madeUpStation({ uid: 7, name: '' })]);
+    expect(bestStation(await nearby()).name).toBe('Station 7');
+  });
+
   test('a thread keeps its place when only the list of plain stations could be renewed', async () => {
     const { acis, nearby } = setUp(airport());
     await nearby();
