@@ -92,7 +92,7 @@ test('at 200% text doubles up to its limit, layouts make room, and each fault is
   );
 });
 
-test('a chosen option differs from itself unchosen in shape or lightness, not only in hue', async ({
+test('a chosen option and a warm day stand out by shape or lightness, not by hue alone', async ({
   page,
 }) => {
   const LEAST = { contrast: 3, pixels: 40 };
@@ -115,7 +115,12 @@ test('a chosen option differs from itself unchosen in shape or lightness, not on
   await openApp(page, { path: '/nerd', places: [DENVER, SPRINGFIELD] });
   await choose('radio', 'Show Springfield, IL');
   await press(page, /^Climate/);
-  await choose('tab', 'Year');
+  await choose('tab', 'Any day');
+  const markOn = (name) =>
+    page.getByRole('button', { name }).first().locator('path').getAttribute('d');
+  expect(await markOn(/May \d+, .* above normal$/)).not.toBe(
+    await markOn(/May \d+, .* below normal$/),
+  );
   await press(page, 'Back');
   await choose('tab', 'Settings');
   await choose('radio', 'Metric');

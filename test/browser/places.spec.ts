@@ -1,6 +1,8 @@
 import { expect, test } from '@playwright/test';
+import { sampleFetch } from '../../dev/sources/sampleFetch';
 import { DENVER, NORTON, SPRINGFIELD } from '../support/places';
-import { addTown, inDevPanel, openApp, press } from '../support/preview';
+import { addTown, inDevPanel, openApp, press, SAMPLE_NOW } from '../support/preview';
+import { reply } from '../support/services';
 
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 
@@ -73,4 +75,21 @@ test('the device’s place shows until the permission is revoked', async ({ page
   await expect(heading(page, 'Pick a city')).toBeVisible();
   await page.goto('/settings');
   await expect(page.getByRole('radio', { name: 'Manual' })).toBeChecked();
+});
+
+test('a saved or device place with no forecast links is kept, and is unavailable', async ({
+  page,
+}) => {
+  const sample = sampleFetch({ now: () => SAMPLE_NOW, scenario: 'fair' });
+  async function live(url, options) {
+    const { properties } = JSON.parse(await (await sample(url, options)).text());
+    return reply({ properties: { ...properties, forecast: null, forecastHourly: null } });
+  }
+  await openApp(page, { places: [SPRINGFIELD], live });
+  await expect(page.getByText('Data unavailable right now')).toBeVisible();
+  await press(page, 'Places');
+  await press(page, 'Use my location');
+  await expect(heading(page, 'Denver, CO')).toBeVisible();
+  await expect(page.getByText('Data unavailable right now')).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Show Springfield, IL' })).toBeVisible();
 });

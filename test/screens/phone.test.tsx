@@ -161,10 +161,12 @@ describe('on a phone', () => {
     expect(await screen.findByTestId('native-map-view')).toBeOnTheScreen();
   });
 
-  test('a permission that has gone leads to Pick a city', async () => {
+  test('a permission that has gone leads to Pick a city, where the geocoder still answers', async () => {
     location.getForegroundPermissions.mockResolvedValue({ granted: false, canAskAgain: true });
     await launch();
     expect(await shows('No places yet')).toBeOnTheScreen();
+    await fireEvent.changeText(screen.getByTestId('place-search'), 'Reykjavik, Iceland');
+    await shows('Iceland');
   });
 });
 
