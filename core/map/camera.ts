@@ -96,3 +96,10 @@ export function liftIntoView(
   const { x, y } = camera.center;
   return { ...camera, center: { x: x + point.x - there.x, y: y + point.y - there.y } };
 }
+
+/** A renderer reports its camera with rounding errors, and a phone's gives a bearing of -9 as 351. */
+export function isSameView(a: Camera, b: Camera): boolean {
+  const turn = ((a.bearing - b.bearing + 900) % 360) - 180;
+  const slide = Math.hypot(a.center.x - b.center.x, a.center.y - b.center.y);
+  return Math.hypot(slide, turn, a.zoom - b.zoom, a.pitch - b.pitch) < 0.05;
+}

@@ -44,6 +44,24 @@ test('acceptance 7: a long press shows elevation, wind, clouds and rain', async 
   await expect(card).toBeHidden();
 });
 
+test('on a small phone the map slides clear of the card, and back once it closes', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openApp(page, { path: '/map', places: [SPRINGFIELD], settings: { mapLayers: [] } });
+  await expect(terrainCredit(page)).toBeVisible();
+  const atRest = await pinFoot(page);
+  const rise = async () => atRest.y - (await pinFoot(page)).y;
+
+  await page.mouse.move(atRest.x + 50, atRest.y + 110);
+  await page.mouse.down();
+  await expect.poll(rise).toBeGreaterThan(20);
+  await page.mouse.up();
+  await press(page, 'Close');
+  await expect.poll(rise).toBeLessThan(5);
+});
+
 test('acceptance 8: play runs from −60 min to +6 h, and the label follows', async ({ page }) => {
   await openApp(page, { path: '/map', places: [SPRINGFIELD] });
   const label = page.getByTestId('time-label');

@@ -62,6 +62,11 @@ export function StateMap({ place, atlas: opened, size, active }: StateMapProps) 
     setSpot(point);
   }
 
+  function closeSpot() {
+    setSpot(null);
+    view.slideBack();
+  }
+
   return (
     <>
       <MapCanvas
@@ -71,7 +76,7 @@ export function StateMap({ place, atlas: opened, size, active }: StateMapProps) 
         view={view.wanted}
         onCameraChange={(camera) => view.camera.set(camera)}
         onLongPress={(finger) => openSpot(pick(model, view.camera.get(), size, finger))}
-        onPress={() => setSpot(null)}
+        onPress={closeSpot}
       />
       <Markers
         atlas={atlas}
@@ -102,7 +107,7 @@ export function StateMap({ place, atlas: opened, size, active }: StateMapProps) 
           step={weather.shown}
           bottom={aboveTimeBar}
           onCover={(height) => view.keepInSight(spot, aboveTimeBar + height)}
-          onClose={() => setSpot(null)}
+          onClose={closeSpot}
         />
       )}
       <LayerMenu />
