@@ -72,11 +72,13 @@ export async function deletePlace(services: DataServices, id: string): Promise<v
 }
 
 /** Puts a deleted place back where it was. */
-export const restorePlace = (services: DataServices, place: Place) =>
-  changePlaces(services, (places) => {
+export async function restorePlace(services: DataServices, place: Place, wasActive: boolean) {
+  await changePlaces(services, (places) => {
     const others = places.filter(({ id }) => id !== place.id);
     return [...others.slice(0, place.sortOrder), place, ...others.slice(place.sortOrder)];
   });
+  if (wasActive) await activatePlace(services, place.id);
+}
 
 export const movePlace = (services: DataServices, id: string, steps: number) =>
   changePlaces(services, (places) => {

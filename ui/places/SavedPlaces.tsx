@@ -25,7 +25,7 @@ export function SavedPlaces({ onChoose }: { onChoose(place: Place): void }) {
   const isStacked = useIsTextLarge();
   const drag = useSharedValue<Drag | null>(null);
   const [renaming, setRenaming] = useState<Place | null>(null);
-  const [deleted, setDeleted] = useState<Place | null>(null);
+  const [deleted, setDeleted] = useState<{ place: Place; wasActive: boolean } | null>(null);
   const towns = places.filter(({ isDevice }) => !isDevice);
 
   // A dropped row stays where it was let go until the list has its new order.
@@ -37,7 +37,7 @@ export function SavedPlaces({ onChoose }: { onChoose(place: Place): void }) {
   }
 
   function remove(place: Place) {
-    setDeleted(place);
+    setDeleted({ place, wasActive: place === active });
     void deletePlace(services, place.id);
   }
 
@@ -83,9 +83,9 @@ export function SavedPlaces({ onChoose }: { onChoose(place: Place): void }) {
       {renaming && <RenameDialog place={renaming} onClose={() => setRenaming(null)} />}
       {deleted && (
         <UndoBar
-          key={deleted.id}
+          key={deleted.place.id}
           text="Place deleted"
-          onUndo={() => restorePlace(services, deleted)}
+          onUndo={() => restorePlace(services, deleted.place, deleted.wasActive)}
           onDismiss={() => setDeleted(null)}
         />
       )}

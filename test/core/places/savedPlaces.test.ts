@@ -84,11 +84,12 @@ describe('saved places', () => {
     expect(settings(services).activePlaceId).toBe(SPRINGFIELD.id);
   });
 
-  test('a deleted one can be put back where it was', async () => {
+  test('a deleted one can be put back where it was, and active again', async () => {
     const services = await withPlaces(SPRINGFIELD, DENVER, NORTON);
     const before = placesOf(services).value.get();
     await deletePlace(services, DENVER.id);
-    await restorePlace(services, before[1]);
+    await restorePlace(services, before[1], true);
+    expect(settings(services).activePlaceId).toBe(DENVER.id);
     expect(placesOf(services).value.get()).toEqual(before);
   });
 
