@@ -6,6 +6,7 @@ export default defineConfig({
     // A zone that no US place has, so any use of the phone's own zone shows.
     env: { TZ: 'Asia/Tokyo' },
     setupFiles: ['test/support/seed.ts'],
+    maxWorkers: '100%',
     testTimeout: 60_000,
   },
 });

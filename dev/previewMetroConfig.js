@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const { getDefaultConfig } = require('expo/metro-config');
 const app = require('../metro.config');
 
@@ -7,5 +8,6 @@ module.exports = function previewMetroConfig(folder) {
   // Unless Metro watches the whole repository, edits are silently ignored.
   config.watchFolders = [app.projectRoot];
   config.transformer.getTransformOptions = app.transformer.getTransformOptions;
+  config.maxWorkers = availableParallelism();
   return config;
 };
