@@ -8,8 +8,15 @@ register('./test/support/jsonImports.mjs', pathToFileURL(__filename));
 
 const port = Number(process.env.PREVIEW_PORT ?? 8099);
 
+/** These walk every screen and are slow, so CI runs them beside `npm test`. */
+const AUDITS = ['accessibility.spec.ts', 'phoneLayout.spec.ts'];
+
 export default defineConfig({
   testDir: 'test/browser',
+  projects: [
+    { name: 'flows', testIgnore: AUDITS },
+    { name: 'audits', testMatch: AUDITS },
+  ],
   fullyParallel: true,
   workers: 2,
   timeout: 120_000,
