@@ -32,6 +32,11 @@ test('acceptance 7: a long press shows elevation, wind, clouds and rain', async 
   await expect(terrainCredit(page)).toBeVisible();
   await expect(page.getByRole('img', { name: /^Radar: .* in\/h$/ })).toBeVisible();
 
+  const scrolls = await page.evaluateHandle(() => {
+    const offsets = [];
+    document.addEventListener('scroll', ({ target }) => offsets.push(target.scrollTop), true);
+    return offsets;
+  });
   await longPress(page, await pinFoot(page));
   const card = page.getByTestId('spot-card');
   await expect(card).toContainText(/Elevation[56]\d\d ft/);
@@ -40,6 +45,7 @@ test('acceptance 7: a long press shows elevation, wind, clouds and rain', async 
   await expect(card.getByRole('heading', { name: 'Springfield' })).toBeFocused();
   const audit = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
   expect(audit.violations).toEqual([]);
+  expect(await scrolls.jsonValue(), 'the map holds still as the card takes focus').toEqual([]);
 
   await longPress(page, { x: 30, y: 160 });
   await expect(card).toContainText('Outside map area');
@@ -133,6 +139,7 @@ test.describe('in live mode, answered from the samples', () => {
     await openApp(page, { places: [NORTON], now, live });
     await openTab(page, 'Map');
     await expect(page.getByRole('heading', { name: 'Massachusetts' })).toBeVisible();
+    await expect(terrainCredit(page)).toBeVisible();
     await drawn(page, isUpland).toBeGreaterThan(0.005);
     await drawn(page, isLowland).toBeGreaterThan(0.05);
     await drawn(page, isWall).toBeGreaterThan(0.003);

@@ -44,8 +44,12 @@ export function SpotCard({ atlas, spot, step, bottom, onCover, onClose }: SpotCa
   function takeFocus() {
     if (!title.current) return;
     // A browser's screen reader follows the keyboard's focus, and a phone's has its own.
-    if (Platform.OS === 'web') title.current.focus();
-    else AccessibilityInfo.sendAccessibilityEvent(title.current, 'focus');
+    if (Platform.OS === 'web') {
+      // The sheet may not have risen yet, and the browser would scroll the whole map to reach it.
+      (title.current as Pick<HTMLElement, 'focus'>).focus({ preventScroll: true });
+    } else {
+      AccessibilityInfo.sendAccessibilityEvent(title.current, 'focus');
+    }
   }
 
   return (
