@@ -170,6 +170,7 @@ const config: ExpoConfig = {
       },
     ],
     ['react-native-android-widget', { widgets: androidWidgets }],
+    './targets/android/plugin/withPrivateWidgetPictures',
   ],
 };
 

@@ -18,7 +18,7 @@ const xml = new XMLParser({
 const readAndroid = (path) => xml.parse(read(`android/app/src/main/${path}`));
 
 beforeAll(() => {
-  for (const path of ['package.json', 'app.config.ts', 'assets']) {
+  for (const path of ['package.json', 'app.config.ts', 'assets', 'targets/android/plugin']) {
     cpSync(path, join(root, path), { recursive: true });
   }
   symlinkSync(resolve('node_modules'), join(root, 'node_modules'), 'junction');
@@ -75,6 +75,25 @@ test('Android has four widget providers, each with a setup screen and a 30-minut
       'extends RNWidgetProvider',
     );
   }
+});
+
+test('Android serves widget pictures from our guarded provider, in place of the library’s', () => {
+  const library = 'node_modules/react-native-android-widget/android/src/main/AndroidManifest.xml';
+  const { package: libraryPackage, application } = xml.parse(read(library)).manifest;
+  const { name, authorities } = application.provider;
+  const { manifest } = readAndroid('AndroidManifest.xml');
+  const ours = 'app.plainair.widget.WidgetPictureProvider';
+
+  expect(manifest.application.provider).toEqual([
+    { name: libraryPackage + name, authorities, node: 'remove' },
+    { name: ours, authorities, exported: 'true' },
+  ]);
+  expect(read(`android/app/src/main/java/${ours.replaceAll('.', '/')}.java`)).toContain(
+    `import ${libraryPackage + name};`,
+  );
+  expect(manifest.queries.map(({ intent }) => intent.category.name)).toContain(
+    'android.intent.category.HOME',
+  );
 });
 
 test('Android asks for foreground location and the network, and nothing else', () => {
